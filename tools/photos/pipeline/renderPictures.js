@@ -1,0 +1,56 @@
+import path from 'node:path';
+import pMap from 'p-map';
+import { hashContent } from '../studio/hash.js';
+import { composeScene } from '../studio/scene.js';
+import { readOptionalFile, writeFileAtomically } from './files.js';
+import { openManifest } from './manifest.js';
+
+/** Ignores whitespace, so that reformatting the source does not invalidate pictures. */
+function hashScene({ mainPassText, shadowPassText, footprints }, size) {
+  const content = [size, JSON.stringify(footprints), shadowPassText, mainPassText].join(' ');
+  return hashContent(content.replace(/\s+/g, ' '));
+}
+
+/** A file whose hash the manifest does not hold is an editor's photograph. */
+async function getFileOrigin(picturePath, entry) {
+  const content = await readOptionalFile(picturePath);
+  if (!content) return 'missing';
+  return hashContent(content) === entry?.fileHash ? 'renderer' : 'editor';
+}
+
+async function updatePicture(subject, { manifest, pictureDirectory, size, renderScene }) {
+  const picturePath = path.join(pictureDirectory, `${subject.id}.jpg`);
+  const entry = manifest.getEntry(subject.id);
+  const origin = await getFileOrigin(picturePath, entry);
+  if (origin === 'editor') return 'photograph';
+
+  const scene = composeScene(await subject.buildSubject());
+  const sceneHash = hashScene(scene, size);
+  if (origin === 'renderer' && entry.sceneHash === sceneHash) return 'unchanged';
+
+  const jpeg = await renderScene(scene, size);
+  // A photograph may have been added during the render.
+  if ((await getFileOrigin(picturePath, entry)) === 'editor') return 'photograph';
+  await writeFileAtomically(picturePath, jpeg);
+  await manifest.saveEntry(subject.id, { sceneHash, fileHash: hashContent(jpeg) });
+  return 'rendered';
+}
+
+/**
+ * Brings the subjects' pictures up to date. Returns `{ id, status, error? }` for each, where status
+ * is 'rendered', 'unchanged', 'photograph' or 'failed'. One failure does not stop the others.
+ */
+export async function renderPictures({ subjects, manifestPath, jobCount, onProgress, ...options }) {
+  const manifest = await openManifest(manifestPath);
+  let completedCount = 0;
+  const processSubject = async (subject) => {
+    const result = await updatePicture(subject, { manifest, ...options }).then(
+      (status) => ({ id: subject.id, status }),
+      (error) => ({ id: subject.id, status: 'failed', error }),
+    );
+    completedCount += 1;
+    onProgress({ ...result, completedCount, totalCount: subjects.length });
+    return result;
+  };
+  return pMap(subjects, processSubject, { concurrency: jobCount });
+}
