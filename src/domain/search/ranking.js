@@ -1,0 +1,66 @@
+import { getSearchIndex } from './searchIndex.js';
+
+// Fields are further apart than the bonuses add up to, so the field decides first.
+const FIELD_SCORES = {
+  name: 70,
+  printedName: 60,
+  creator: 50,
+  spirit: 40,
+  type: 40,
+  year: 30,
+  ingredient: 20,
+  style: 10,
+};
+const WHOLE_WORD_BONUS = 4;
+const SAME_ATTRIBUTE_BONUS = 25;
+const NAME_START_BONUS = 1;
+const EXACT_NAME_BONUS = 10000;
+const SPIRIT_PREFIX_SCORE = 1;
+
+/** Maps each recipe that matches all `terms` (at least one) to its relevance for the typed `words`. */
+export function scoreRecipes(index, terms, words) {
+  const { spiritWords } = getSearchIndex(index);
+  let totals = null;
+  terms.forEach((term, position) => {
+    const previousTotals = totals;
+    const isSpirit = spiritWords.has(term.word);
+    totals = new Map();
+    term.matches.forEach((isWholeWord, attribute) => {
+      // For "gin", every gin drink ranks above a name that starts with "Ginger".
+      let score =
+        isSpirit && !isWholeWord ? SPIRIT_PREFIX_SCORE : scoreMatch(attribute, isWholeWord);
+      // For "dry vermouth", that ingredient ranks above dry gin with sweet vermouth.
+      if (terms[position - 1]?.matches.has(attribute)) score += SAME_ATTRIBUTE_BONUS;
+      raiseTotals(totals, previousTotals, attribute.recipes, score);
+    });
+  });
+  addNameBonuses(totals, terms[terms.length - 1], words);
+  return totals;
+}
+
+export function scoreMatch({ field }, isWholeWord) {
+  return FIELD_SCORES[field] + (isWholeWord ? WHOLE_WORD_BONUS : 0);
+}
+
+/** A term adds its best score to a recipe, and only to a recipe that matched the previous terms. */
+function raiseTotals(totals, previousTotals, recipes, score) {
+  recipes.forEach((recipe) => {
+    const previousTotal = previousTotals ? previousTotals.get(recipe) : 0;
+    if (previousTotal === undefined) return;
+    const total = previousTotal + score;
+    if (total > (totals.get(recipe) ?? 0)) totals.set(recipe, total);
+  });
+}
+
+function addNameBonuses(totals, lastTerm, words) {
+  const typedName = words.join('');
+  lastTerm.matches.forEach((_, { field, phrases, recipes }) => {
+    if (field !== 'name' && field !== 'printedName') return;
+    const names = phrases.map((phrase) => phrase.replaceAll(' ', ''));
+    if (!names.some((name) => name.startsWith(typedName))) return;
+    const bonus = names.includes(typedName) ? EXACT_NAME_BONUS : NAME_START_BONUS;
+    for (const recipe of recipes) {
+      if (totals.has(recipe)) totals.set(recipe, totals.get(recipe) + bonus);
+    }
+  });
+}

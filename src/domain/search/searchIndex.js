@@ -1,0 +1,94 @@
+import memoizeOne from 'memoize-one';
+import { groupByKeys } from '../collections.js';
+import { listLineIngredientIds } from '../ingredientIndex.js';
+import { listSelfAndAncestors } from '../ingredientStyles.js';
+import { getPrintedRecipes } from '../printedRecipes.js';
+import { foldText } from './foldText.js';
+import { listPhraseVariants } from './synonyms.js';
+
+/**
+ * The inverted index, built at the first keystroke. Its unit is the attribute: one value of one
+ * field, such as the type "Sour", as `{ field, value, phrases, recipes }`, where `phrases` are the
+ * folded texts that name the value.
+ */
+export const getSearchIndex = memoizeOne((index) => {
+  const attributes = listAttributes(index);
+  return {
+    attributes,
+    vocabulary: buildVocabulary(attributes, splitPhrase),
+    spiritWords: new Set(index.spirits.map(foldText)),
+  };
+});
+
+/**
+ * For words that start no word of the main vocabulary: phrases typed without spaces
+ * ("oldfashioned"), and styles that no line names but that satisfy one ("plymouth" for gin).
+ */
+export const getFallbackVocabulary = memoizeOne((index) => {
+  const styles = index.ingredients
+    .filter(({ id, recipes }) => recipes.length > 0 && !index.recipesByIngredientId.has(id))
+    .map((style) => createAttribute('style', style.id, listNames(style), style.recipes));
+  return buildVocabulary([...getSearchIndex(index).attributes, ...styles], listJoinedSuffixes);
+});
+
+/** The `{ word, attributes }` items of `vocabulary` whose word starts with `prefix`. */
+export function findByPrefix(vocabulary, prefix) {
+  return (vocabulary.get(prefix[0]) ?? []).filter(({ word }) => word.startsWith(prefix));
+}
+
+function listAttributes(index) {
+  const { ingredientsById } = index;
+  const creatorsByName = new Map(index.creators.map((creator) => [creator.name, creator]));
+  const recipes = [...new Set([...index.recipes, ...getPrintedRecipes(index)])];
+
+  function indexField(field, getValues, getTexts = (value) => [String(value)]) {
+    return [...groupByKeys(recipes, getValues)]
+      .filter(([value]) => value !== null)
+      .map(([value, group]) => createAttribute(field, value, getTexts(value), group));
+  }
+
+  return [
+    ...indexField('name', ({ name }) => [name]),
+    ...indexField('printedName', ({ name, bookEntry }) =>
+      bookEntry && bookEntry.printedName !== name ? [bookEntry.printedName] : [],
+    ),
+    ...indexField(
+      'creator',
+      ({ creator }) => [creator],
+      (name) => listNames(creatorsByName.get(name)),
+    ),
+    ...indexField('spirit', ({ spirits }) => spirits),
+    ...indexField('type', ({ type }) => [type]),
+    ...indexField('year', ({ year }) => [year]),
+    ...indexField('ingredient', listLineIngredientIds, (id) =>
+      listSelfAndAncestors(ingredientsById.get(id), ingredientsById).flatMap(listNames),
+    ),
+  ];
+}
+
+function listNames({ name, aliases }) {
+  return [name, ...aliases];
+}
+
+function createAttribute(field, value, texts, recipes) {
+  return { field, value, phrases: texts.map(foldText).flatMap(listPhraseVariants), recipes };
+}
+
+/** Maps a first character to the `{ word, attributes }` items that start with it. */
+function buildVocabulary(attributes, listWords) {
+  const attributesByWord = groupByKeys(
+    attributes,
+    ({ phrases }) => new Set(phrases.flatMap(listWords)),
+  );
+  const items = [...attributesByWord].map(([word, group]) => ({ word, attributes: group }));
+  return groupByKeys(items, ({ word }) => [word[0]]);
+}
+
+function splitPhrase(phrase) {
+  return phrase.split(' ');
+}
+
+/** "rum old fashioned" → "rumoldfashioned", "oldfashioned", "fashioned". */
+function listJoinedSuffixes(phrase) {
+  return splitPhrase(phrase).map((_, start, words) => words.slice(start).join(''));
+}

@@ -1,0 +1,63 @@
+import memoizeOne from 'memoize-one';
+import { isYearInRange } from '../years.js';
+import { generateCorrections } from './corrections.js';
+import { relaxHalfTypedParts } from './halfTyped.js';
+import { formatSearchText, parseSearchText } from './parseSearchText.js';
+import { scoreRecipes } from './ranking.js';
+import { resolveWords } from './searchTerms.js';
+
+/** `runSearch` over the catalog. Cached, as the list, its counts and its rows share one search. */
+export const searchRecipes = memoizeOne((index, searchText) =>
+  runSearch(index, index.recipes, parseSearchText(searchText)),
+);
+
+/**
+ * Finds the `candidates` that match a parsed `query`: as typed, else without its half-typed parts,
+ * else with its typos corrected.
+ *
+ * @returns `recipes` in the order of `candidates`; `scores`, a Map of those recipes to their
+ *   relevance, or null when the query restricts nothing; `correctedText`; and the `query`, `terms`
+ *   and `exclusions` that gave the result.
+ */
+export function runSearch(index, candidates, query) {
+  const typedResult = matchAllowingHalfTyped(index, candidates, query);
+  if (typedResult.recipes.length > 0) return typedResult;
+
+  for (const words of generateCorrections(index, query.words, typedResult.terms)) {
+    const correctedText = formatSearchText({ ...query, words });
+    const result = matchAllowingHalfTyped(index, candidates, parseSearchText(correctedText));
+    if (result.recipes.length > 0) return { ...result, correctedText };
+  }
+  return typedResult;
+}
+
+function matchAllowingHalfTyped(index, candidates, query) {
+  const result = matchQuery(index, candidates, query);
+  if (result.recipes.length > 0) return result;
+  return matchQuery(index, candidates, relaxHalfTypedParts(query));
+}
+
+function matchQuery(index, candidates, query) {
+  const { words, dateRanges, page } = query;
+  const { terms, exclusions } = resolveWords(index, words);
+  const termScores = terms.length > 0 ? scoreRecipes(index, terms, words) : null;
+
+  const predicates = [
+    ...(termScores ? [(recipe) => termScores.has(recipe)] : []),
+    ...(page ? [({ bookEntry }) => bookEntry !== null && isOnPage(bookEntry, page)] : []),
+    ...dateRanges.map((range) => (recipe) => isYearInRange(recipe.year, range)),
+    ...exclusions.map((exclusion) => (recipe) => !exclusion.recipes.has(recipe)),
+  ];
+  const recipes = predicates.reduce((remaining, matches) => remaining.filter(matches), candidates);
+  const scores =
+    predicates.length > 0
+      ? new Map(recipes.map((recipe) => [recipe, termScores?.get(recipe) ?? 0]))
+      : null;
+  return { recipes, scores, correctedText: null, query, terms, exclusions };
+}
+
+function isOnPage({ pageNumber }, page) {
+  return page.isHalfTyped
+    ? String(pageNumber).startsWith(String(page.number))
+    : pageNumber === page.number;
+}

@@ -1,0 +1,28 @@
+const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+
+const WORD_PAIRS = [
+  ...NUMBER_WORDS.map((word, index) => [word, String(index + 1)]),
+  ['twentieth', '20th'],
+  ['saint', 'st'],
+  ['doctor', 'dr'],
+  ['mister', 'mr'],
+];
+
+const SYNONYM_BY_WORD = new Map([
+  ...WORD_PAIRS,
+  ...WORD_PAIRS.map(([word, abbreviation]) => [abbreviation, word]),
+  ['n', 'and'],
+]);
+
+const SYNONYMS_BY_PHRASE = new Map([['no alcohol', ['non alcoholic', 'alcohol free', 'mocktail']]]);
+
+/** A folded `phrase` and the other ways to type it: "ward eight" is also "ward 8". */
+export function listPhraseVariants(phrase) {
+  const variant = phrase
+    .split(' ')
+    .map((word) => SYNONYM_BY_WORD.get(word) ?? word)
+    .join(' ');
+  return variant === phrase
+    ? [phrase, ...(SYNONYMS_BY_PHRASE.get(phrase) ?? [])]
+    : [phrase, variant];
+}

@@ -1,0 +1,26 @@
+/** The lower end of the year filter. */
+export const MIN_FILTER_YEAR = 1800;
+
+export function getDecade(year) {
+  return year - (year % 10);
+}
+
+export function getDecadeRange(decade) {
+  return { from: decade, to: decade + 9 };
+}
+
+export function formatDecade(decade) {
+  return `${decade}s`;
+}
+
+/** "1934", "1930s" or "1920–1933". */
+export function formatYearRange({ from, to }) {
+  if (from === to) return String(from);
+  const isDecade = from === getDecade(from) && to === getDecadeRange(from).to;
+  return isDecade ? formatDecade(from) : `${from}–${to}`;
+}
+
+/** Both ends are inclusive. A null `year` is in no range. */
+export function isYearInRange(year, { from, to }) {
+  return year !== null && year >= from && year <= to;
+}
