@@ -1,0 +1,48 @@
+import { statSync } from 'node:fs';
+
+import { CatalogError } from '../CatalogError.js';
+import { formatCount } from '../text.js';
+import { buildContent } from './buildContent.js';
+import { ProblemLog } from './ProblemLog.js';
+import { readPhotos } from './readPhotos.js';
+import { readTables } from './readTables.js';
+import { resolveReferences } from './resolveReferences.js';
+import { validateTables } from './validateTables.js';
+
+/**
+ * Reads the editor's files as `{ content, photos }` and prints every problem to stderr.
+ *
+ * @throws {CatalogError} If any problem is an error.
+ */
+export async function readCatalog(sourceDirectory) {
+  if (!statSync(sourceDirectory, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new CatalogError(
+      `${sourceDirectory} is not a folder. Name the folder that holds recipes.csv.`,
+    );
+  }
+  const problemLog = new ProblemLog();
+  const tables = await readTables(sourceDirectory, problemLog);
+  resolveReferences(tables, problemLog);
+  validateTables(tables, problemLog);
+  const recipePhotos = await readPhotos(
+    sourceDirectory,
+    { kind: 'recipe', rows: tables.recipes },
+    problemLog,
+  );
+  const ingredientPhotos = await readPhotos(
+    sourceDirectory,
+    { kind: 'ingredient', rows: tables.ingredients },
+    problemLog,
+  );
+
+  for (const line of problemLog.formatLines()) console.error(line);
+  if (problemLog.errorCount > 0) {
+    throw new CatalogError(
+      `The catalog has ${formatCount(problemLog.errorCount, 'error')}. Nothing was published.`,
+    );
+  }
+  return {
+    content: buildContent(tables, { recipePhotos, ingredientPhotos }),
+    photos: [...recipePhotos, ...ingredientPhotos],
+  };
+}
