@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { UserError } from './userError.js';
+import { rowsByTableSchema, serializeRowsByTable } from './userTables.js';
+
+const BACKUP_FORMAT = 'second-pour-backup';
+const BACKUP_VERSION = 1;
+
+const UNREADABLE_MESSAGE =
+  'This file is damaged or is not a Second Pour backup. Nothing was changed.';
+const NEWER_VERSION_MESSAGE =
+  'This backup was made by a newer version of Second Pour. Update the app, then import it again.';
+
+const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
+
+export class BackupError extends UserError {
+  name = 'BackupError';
+}
+
+/** Tombstones are included so that deletions carry over, but without the deleted notes' text. */
+export function formatBackup(rowsByTable, exportTime) {
+  const journalEntries = rowsByTable.journalEntries.map((entry) =>
+    entry.deleted ? { ...entry, note: '' } : entry,
+  );
+  return JSON.stringify({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    exportedAt: new Date(exportTime).toISOString(),
+    ...serializeRowsByTable({ ...rowsByTable, journalEntries }),
+  });
+}
+
+/** Returns the backup's rows by table, or throws a BackupError if any part is invalid. */
+export function parseBackup(text) {
+  try {
+    const backup = JSON.parse(text);
+    if (headerSchema.parse(backup).version <= BACKUP_VERSION) {
+      return rowsByTableSchema.parse(backup);
+    }
+  } catch (cause) {
+    throw new BackupError(UNREADABLE_MESSAGE, { cause });
+  }
+  throw new BackupError(NEWER_VERSION_MESSAGE);
+}

@@ -1,0 +1,36 @@
+// Positions are spaced apart so that a move normally rewrites one row. Every rewritten row
+// competes, by last-write-wins, with edits to it on other devices.
+const POSITION_GAP = 1024;
+
+/** Orders strings by code unit, so the result does not depend on the device's locale. */
+function compareIds(first, second) {
+  return Number(first > second) - Number(first < second);
+}
+
+/** Returns `rows` ordered by the integer `field`; equal positions are ordered by id. */
+export function sortByPosition(rows, field) {
+  return [...rows].sort((a, b) => a[field] - b[field] || compareIds(a.id, b.id));
+}
+
+export function getNextPosition(rows, field) {
+  return rows.reduce((highest, row) => Math.max(highest, row[field]), 0) + POSITION_GAP;
+}
+
+/** Returns the `{ row, position }` updates that put `movedRow`, one of `rows`, at `toIndex`. */
+export function planMove(rows, field, movedRow, toIndex) {
+  const sortedRows = sortByPosition(rows, field);
+  const index = Math.min(Math.max(toIndex, 0), rows.length - 1);
+  if (sortedRows[index] === movedRow) return [];
+
+  const otherRows = sortedRows.filter((row) => row !== movedRow);
+  if (index === otherRows.length) {
+    return [{ row: movedRow, position: getNextPosition(otherRows, field) }];
+  }
+  const lowerBound = index === 0 ? -1 : otherRows[index - 1][field];
+  const midpoint = Math.floor((lowerBound + otherRows[index][field]) / 2);
+  if (midpoint > lowerBound) return [{ row: movedRow, position: midpoint }];
+
+  return [...otherRows.slice(0, index), movedRow, ...otherRows.slice(index)]
+    .map((row, rowIndex) => ({ row, position: (rowIndex + 1) * POSITION_GAP }))
+    .filter(({ row, position }) => row[field] !== position);
+}
