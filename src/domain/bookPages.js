@@ -19,12 +19,15 @@ export function listBookPages(index, { searchText = '', filters } = {}, userStat
   const search = runSearch(index, getPrintedRecipes(index), { ...query, page: null });
   const correctedText = search.correctedText && formatSearchText({ ...search.query, page });
   const conditions = listFilterConditions(index, filters, userState);
+  const isFiltered = conditions.length > 0 || search.exclusions.length > 0;
   const entries = search.recipes
     .map(({ bookEntry }) => ({
       bookEntry,
       recipe: index.recipesById.get(bookEntry.recipeId) ?? null,
     }))
-    .filter(({ recipe }) => conditions.every(({ matches }) => recipe !== null && matches(recipe)));
+    .filter(({ recipe }) =>
+      recipe ? conditions.every(({ matches }) => matches(recipe)) : !isFiltered,
+    );
   if (!page) return { entries, missingPageNumber: null, correctedText };
 
   const isPrinted = index.bookEntries.some(({ pageNumber }) => pageNumber === page.number);

@@ -1,19 +1,34 @@
-const DATE_KEYWORDS = ['after', 'before', 'since'];
-const KEYWORDS = [...DATE_KEYWORDS, 'and', 'not', 'or', 'page', 'pg', 'to', 'without'];
+import {
+  CONJUNCTIONS,
+  DATE_KEYWORDS,
+  EXCLUSION_KEYWORDS,
+  PAGE_KEYWORDS,
+  STOP_WORDS,
+} from './keywords.js';
+
+// "to" continues a range of years.
+const KEYWORDS = [
+  ...CONJUNCTIONS,
+  ...DATE_KEYWORDS,
+  ...EXCLUSION_KEYWORDS,
+  ...PAGE_KEYWORDS,
+  ...STOP_WORDS,
+  'to',
+];
 const YEAR_START_PATTERN = /^(?:[12]|(?:1[6-9]|20)\d?)$/;
 
 /**
- * The parsed query without what may be the start of a date, page or exclusion ("193", "befo",
- * "before 19", "1920-19", "no"), and with its page number read as the first digits of one.
+ * The parsed `query` without what may be the start of a date, page or exclusion ("193", "befo",
+ * "before 19", "1920-19", "but no"), and with its page number read as the first digits of one.
  */
-export function relaxHalfTypedParts({ words, dateRanges, page }) {
-  const isHalfTyped = (word, position) =>
-    YEAR_START_PATTERN.test(word) ||
-    DATE_KEYWORDS.includes(word) ||
-    (position === words.length - 1 && KEYWORDS.some((keyword) => keyword.startsWith(word)));
+export function relaxHalfTypedParts(query) {
+  const words = [...query.words];
+  const lastWord = words.at(-1) ?? '';
+  if (KEYWORDS.some((keyword) => keyword.startsWith(lastWord))) words.pop();
   return {
-    words: words.filter((word, position) => !isHalfTyped(word, position)),
-    dateRanges: dateRanges.filter((range) => !range.isHalfTyped),
-    page: page && { ...page, isHalfTyped: true },
+    words: words.filter((word) => !YEAR_START_PATTERN.test(word) && !DATE_KEYWORDS.includes(word)),
+    isLastWordComplete: true,
+    dateRanges: query.dateRanges.filter((range) => !range.isHalfTyped),
+    page: query.page && { ...query.page, isHalfTyped: true },
   };
 }

@@ -1,10 +1,11 @@
 import { getDecadeRange } from '../years.js';
 import { foldWords } from './foldText.js';
+import { PAGE_KEYWORDS } from './keywords.js';
 
 /** Search text beyond this many characters is ignored, which bounds the work of a keystroke. */
 export const MAX_SEARCH_LENGTH = 120;
 
-const PAGE_PATTERN = /(?:^|[\s,(])(?:p|pp|pg|page)\.?\s*(\d{1,4})\b/;
+const PAGE_PATTERN = new RegExp(`(?:^|[\\s,(])(?:${PAGE_KEYWORDS.join('|')})\\.?\\s*(\\d{1,4})\\b`);
 
 // Tried in order; each takes its matches out of the text.
 const DATE_FORMATS = [
@@ -45,7 +46,7 @@ export function parseSearchText(searchText) {
       return ' ';
     });
   }
-  return { words: foldWords(text), dateRanges, page };
+  return { words: foldWords(text), isLastWordComplete: text.endsWith(' '), dateRanges, page };
 }
 
 /** The inverse of `parseSearchText`, up to folding and order. */

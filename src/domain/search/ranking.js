@@ -1,6 +1,6 @@
 import { getSearchIndex } from './searchIndex.js';
 
-// Fields are further apart than the bonuses add up to, so the field decides first.
+// Fields are further apart than WHOLE_WORD_BONUS, so for one word the field decides first.
 const FIELD_SCORES = {
   name: 70,
   printedName: 60,
@@ -12,7 +12,7 @@ const FIELD_SCORES = {
   style: 10,
 };
 const WHOLE_WORD_BONUS = 4;
-const SAME_ATTRIBUTE_BONUS = 25;
+const SAME_ATTRIBUTE_BONUS = 60;
 const NAME_START_BONUS = 1;
 const EXACT_NAME_BONUS = 10000;
 const SPIRIT_PREFIX_SCORE = 1;
@@ -34,7 +34,7 @@ export function scoreRecipes(index, terms, words) {
       raiseTotals(totals, previousTotals, attribute.recipes, score);
     });
   });
-  addNameBonuses(totals, terms[terms.length - 1], words);
+  addNameBonuses(totals, terms, words);
   return totals;
 }
 
@@ -52,13 +52,16 @@ function raiseTotals(totals, previousTotals, recipes, score) {
   });
 }
 
-function addNameBonuses(totals, lastTerm, words) {
+/** Names are compared without spaces, as typed and without stop words ("an old fashioned"). */
+function addNameBonuses(totals, terms, words) {
   const typedName = words.join('');
-  lastTerm.matches.forEach((_, { field, phrases, recipes }) => {
+  const resolvedName = terms.map(({ word }) => word).join('');
+  terms.at(-1).matches.forEach((_, { field, phrases, recipes }) => {
     if (field !== 'name' && field !== 'printedName') return;
     const names = phrases.map((phrase) => phrase.replaceAll(' ', ''));
-    if (!names.some((name) => name.startsWith(typedName))) return;
-    const bonus = names.includes(typedName) ? EXACT_NAME_BONUS : NAME_START_BONUS;
+    const isExact = names.includes(typedName) || names.includes(resolvedName);
+    if (!isExact && !names.some((name) => name.startsWith(typedName))) return;
+    const bonus = isExact ? EXACT_NAME_BONUS : NAME_START_BONUS;
     for (const recipe of recipes) {
       if (totals.has(recipe)) totals.set(recipe, totals.get(recipe) + bonus);
     }

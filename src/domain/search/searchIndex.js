@@ -20,20 +20,19 @@ export const getSearchIndex = memoizeOne((index) => {
   };
 });
 
-/**
- * For words that start no word of the main vocabulary: phrases typed without spaces
- * ("oldfashioned"), and styles that no line names but that satisfy one ("plymouth" for gin).
- */
-export const getFallbackVocabulary = memoizeOne((index) => {
-  const styles = index.ingredients
-    .filter(({ id, recipes }) => recipes.length > 0 && !index.recipesByIngredientId.has(id))
-    .map((style) => createAttribute('style', style.id, listNames(style), style.recipes));
-  return buildVocabulary([...getSearchIndex(index).attributes, ...styles], listJoinedSuffixes);
-});
+/** A second vocabulary, for phrases typed without their spaces ("oldfashioned"). */
+export const getCompoundVocabulary = memoizeOne((index) =>
+  buildVocabulary(getSearchIndex(index).attributes, listCompounds),
+);
 
 /** The `{ word, attributes }` items of `vocabulary` whose word starts with `prefix`. */
 export function findByPrefix(vocabulary, prefix) {
   return (vocabulary.get(prefix[0]) ?? []).filter(({ word }) => word.startsWith(prefix));
+}
+
+/** The attributes that have `word` as a whole word. */
+export function findByWord(vocabulary, word) {
+  return vocabulary.get(word[0])?.find((item) => item.word === word)?.attributes ?? [];
 }
 
 function listAttributes(index) {
@@ -63,6 +62,10 @@ function listAttributes(index) {
     ...indexField('ingredient', listLineIngredientIds, (id) =>
       listSelfAndAncestors(ingredientsById.get(id), ingredientsById).flatMap(listNames),
     ),
+    // A style also stands for the recipes that call for its parent: champagne for sparkling wine.
+    ...index.ingredients
+      .filter((ingredient) => ingredient.parentId !== null && ingredient.recipes.length > 0)
+      .map((style) => createAttribute('style', style.id, listNames(style), style.recipes)),
   ];
 }
 
@@ -88,7 +91,8 @@ function splitPhrase(phrase) {
   return phrase.split(' ');
 }
 
-/** "rum old fashioned" → "rumoldfashioned", "oldfashioned", "fashioned". */
-function listJoinedSuffixes(phrase) {
-  return splitPhrase(phrase).map((_, start, words) => words.slice(start).join(''));
+/** "rum old fashioned" → "rumoldfashioned", "oldfashioned". */
+function listCompounds(phrase) {
+  const words = splitPhrase(phrase);
+  return words.slice(1).map((_, start) => words.slice(start).join(''));
 }

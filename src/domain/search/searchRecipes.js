@@ -39,7 +39,7 @@ function matchAllowingHalfTyped(index, candidates, query) {
 
 function matchQuery(index, candidates, query) {
   const { words, dateRanges, page } = query;
-  const { terms, exclusions } = resolveWords(index, words);
+  const { terms, exclusions } = resolveWords(index, query);
   const termScores = terms.length > 0 ? scoreRecipes(index, terms, words) : null;
 
   const predicates = [

@@ -26,3 +26,8 @@ export function listPhraseVariants(phrase) {
     ? [phrase, ...(SYNONYMS_BY_PHRASE.get(phrase) ?? [])]
     : [phrase, variant];
 }
+
+/** "limes" → "lime", "cherries" → "cherry". Only a guess, for words that match nothing as typed. */
+export function toSingular(word) {
+  return word.replace(/ies$/, 'y').replace(/([a-z]{3})s$/, '$1');
+}

@@ -1,0 +1,12 @@
+/** These join the words of a spoken request ("the mezcal one with ginger") and need not match. */
+export const STOP_WORDS = 'a an and but by from in n number of the with'.split(' ');
+
+/** Stop words only before "with" or "without", because names have them too. */
+export const PLACEHOLDER_NOUNS = ['cocktail', 'cocktails', 'drink', 'drinks', 'one', 'something'];
+
+export const DATE_KEYWORDS = ['after', 'before', 'since'];
+export const PAGE_KEYWORDS = ['p', 'pp', 'pg', 'page'];
+export const EXCLUSION_KEYWORDS = ['no', 'not', 'without'];
+
+/** These continue an exclusion: "no egg or cream". */
+export const CONJUNCTIONS = ['and', 'or'];
