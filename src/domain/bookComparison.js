@@ -14,14 +14,19 @@ const PRINTED_FIELDS = {
   method: 'printedMethod',
 };
 
+/** Case, spacing, quotation marks and a final full stop are typography, not a revision. */
 function normalizeText(text) {
-  return (text ?? '').trim().replace(/\s+/g, ' ').replace(/’/g, "'").toLowerCase();
+  return (text ?? '')
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replace(/['‘’"“”]|\.$/g, '')
+    .toLowerCase();
 }
 
-/** A blank `printedText` is not compared; case, spacing and apostrophe style are no change. */
+/** A blank `printedText` is not compared, and a printed "None" equals a null `currentText`. */
 function hasTextChanged(printedText, currentText) {
   const normalizedText = normalizeText(printedText);
-  return normalizedText !== '' && normalizedText !== normalizeText(currentText);
+  return normalizedText !== '' && normalizedText !== normalizeText(currentText ?? 'None');
 }
 
 function getMeasure(line) {
