@@ -23,13 +23,14 @@ function hasJpegEndMarker(bytes) {
 }
 
 /** Reads the header, and decodes the pixels (which is slow) only if `bytes` may be truncated. */
-export function isReadableImage(bytes) {
-  const image = openImage(bytes);
-  const result = hasJpegEndMarker(bytes) ? image.metadata() : image.resize(8).raw().toBuffer();
-  return result.then(
-    () => true,
-    () => false,
-  );
+export async function isReadableImage(bytes) {
+  try {
+    const image = openImage(bytes);
+    await (hasJpegEndMarker(bytes) ? image.metadata() : image.resize(8).raw().toBuffer());
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 async function isPublishableJpeg(bytes) {

@@ -8,13 +8,18 @@ import {
 } from '../release/outputDirectory.js';
 import { publishContent } from './publish.js';
 
-async function readEarlierRelease(outputDirectory, releaseNumber, { bundledRelease }) {
+async function readEarlierRelease(outputDirectory, requestedNumber, { bundledRelease }) {
+  const releaseNumbers = await listPublishedReleaseNumbers(outputDirectory);
+  if (releaseNumbers.length === 0) {
+    throw new CatalogError(`Nothing has been published to ${outputDirectory}.`);
+  }
+  const releaseNumber = requestedNumber ?? releaseNumbers.at(-2) ?? releaseNumbers[0] - 1;
   const release = await readPublishedRelease(outputDirectory, releaseNumber);
   if (release) return release;
   if (bundledRelease?.meta.release === releaseNumber) return bundledRelease;
-  const releaseNumbers = await listPublishedReleaseNumbers(outputDirectory);
+  const releaseName = requestedNumber ? `release ${requestedNumber}` : 'earlier release';
   throw new CatalogError(
-    `There is no release ${releaseNumber} to go back to. Published releases: ${releaseNumbers.join(', ')}.`,
+    `There is no ${releaseName} to go back to. Published releases: ${releaseNumbers.join(', ')}.`,
   );
 }
 
@@ -31,18 +36,15 @@ function clearUnpublishedPhotoKeys(outputDirectory, rows) {
 export async function rollBackCatalog(releaseNumber, options) {
   const { outputDirectory } = options;
   const history = await readHistory(options);
-  if (!history.publishedRelease) {
-    throw new CatalogError(`Nothing has been published to ${outputDirectory}.`);
-  }
-  const earlierNumber = releaseNumber ?? history.publishedRelease.meta.release - 1;
-  const earlierContent = extractContent(
-    await readEarlierRelease(outputDirectory, earlierNumber, history),
-  );
+  const earlierRelease = await readEarlierRelease(outputDirectory, releaseNumber, history);
+  const earlierContent = extractContent(earlierRelease);
   const content = {
     ...earlierContent,
     recipes: clearUnpublishedPhotoKeys(outputDirectory, earlierContent.recipes),
     ingredients: clearUnpublishedPhotoKeys(outputDirectory, earlierContent.ingredients),
   };
   await publishContent({ content, photos: [] }, history, options);
-  console.log(`It has the content of release ${earlierNumber}. Your CSV files were not changed.`);
+  console.log(
+    `It has the content of release ${earlierRelease.meta.release}. Your CSV files were not changed.`,
+  );
 }

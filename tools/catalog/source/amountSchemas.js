@@ -28,10 +28,12 @@ const UNIT_SPELLINGS = {
 };
 const UNIT_NAMES = Object.keys(UNIT_SPELLINGS);
 
-/** Rewrites "1½" as "1 1/2". */
-function expandFractionGlyphs(text) {
+/** Rewrites "1½" as "1 1/2" and "1 200" as "1200". */
+function normalizeQuantityText(text) {
   return text
-    .replace(/[¼-¾⅐-⅞]/g, (glyph) => ` ${glyph.normalize('NFKC')}`)
+    .replace(/[¼-¾⅐-⅞]|[¹²³⁴-⁹]+/g, ' $&')
+    .normalize('NFKC')
+    .replace(/^(\d{1,2}) (\d{3})\b/, '$1$2')
     .replace(/⁄/g, '/')
     .trim();
 }
@@ -60,13 +62,13 @@ function findQuantityError(text) {
 
 export const quantity = z
   .string()
-  .overwrite(expandFractionGlyphs)
+  .overwrite(normalizeQuantityText)
   .refine((text) => !findQuantityError(text), { error: ({ input }) => findQuantityError(input) })
   .transform(parseQuantity);
 
 export const unit = z
   .string()
-  .transform((text) => text.toLowerCase().replace(/[. ]/g, ''))
+  .transform((text) => text.normalize('NFKC').toLowerCase().replace(/[. ]/g, ''))
   .transform((text) => UNIT_NAMES.find((name) => UNIT_SPELLINGS[name].test(text)))
   .pipe(z.string(`This unit is not known. Use one of: ${UNIT_NAMES.join(', ')}.`));
 

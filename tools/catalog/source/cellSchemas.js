@@ -40,6 +40,7 @@ export const creatorName = singleLineText.transform((name) =>
 function createIntegerSchema(message) {
   return z
     .string()
+    .normalize('NFKC')
     .regex(INTEGER_PATTERN, message)
     .transform((text) => Number(text.match(INTEGER_PATTERN)[1].replace(/\D/g, '')));
 }

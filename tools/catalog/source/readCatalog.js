@@ -10,11 +10,11 @@ import { resolveReferences } from './resolveReferences.js';
 import { validateTables } from './validateTables.js';
 
 /**
- * Reads the editor's files as `{ content, photos }` and prints every problem to stderr.
+ * Reads the editor's files as `{ content, photos }` and passes every problem to `printLine`.
  *
  * @throws {CatalogError} If any problem is an error.
  */
-export async function readCatalog(sourceDirectory) {
+export async function readCatalog(sourceDirectory, printLine = console.error) {
   if (!statSync(sourceDirectory, { throwIfNoEntry: false })?.isDirectory()) {
     throw new CatalogError(
       `${sourceDirectory} is not a folder. Name the folder that holds recipes.csv.`,
@@ -35,7 +35,7 @@ export async function readCatalog(sourceDirectory) {
     problemLog,
   );
 
-  for (const line of problemLog.formatLines()) console.error(line);
+  for (const line of problemLog.formatLines()) printLine(line);
   if (problemLog.errorCount > 0) {
     throw new CatalogError(
       `The catalog has ${formatCount(problemLog.errorCount, 'error')}. Nothing was published.`,

@@ -94,7 +94,9 @@ export function readTable(bytes, definition, problemLog) {
       const row = { origin: { fileName, rowNumber, cells: {} } };
       for (const column of table.columns) {
         const text = cells[columnIndexes.get(column)] ?? '';
-        row.origin.cells[column] = EMPTY_MARKER_PATTERN.test(text) ? '' : text;
+        // In a required column "N/A" is a value: bars use it for "non-alcoholic".
+        const isEmptyMarker = !(column in requiredColumns) && EMPTY_MARKER_PATTERN.test(text);
+        row.origin.cells[column] = isEmptyMarker ? '' : text;
         row[column] = parseCell(row, column, table, problemLog);
       }
       return row;

@@ -9,9 +9,33 @@ const UNIQUE_COLUMNS = {
   recipes: 'id',
   ingredients: 'id',
   houseRecipes: 'ingredient_id',
-  creators: 'name',
   bookEntries: 'recipe_id',
 };
+
+const REQUIRED_LINE_RELATIONS = [
+  { table: 'recipes', column: 'id', lineTable: 'recipeLines', lineColumn: 'recipe_id' },
+  {
+    table: 'houseRecipes',
+    column: 'ingredient_id',
+    lineTable: 'houseLines',
+    lineColumn: 'house_ingredient_id',
+  },
+];
+
+const ACYCLIC_RELATIONS = [
+  {
+    table: 'ingredients',
+    fromColumn: 'id',
+    toColumn: 'parent_id',
+    message: 'An ingredient cannot be a style of itself',
+  },
+  {
+    table: 'houseLines',
+    fromColumn: 'house_ingredient_id',
+    toColumn: 'ingredient_id',
+    message: 'A house recipe cannot be made from itself',
+  },
+];
 
 /** Returns each row whose non-empty key an earlier row has, with that earlier row's number. */
 function findDuplicates(rows, getKey) {
@@ -65,8 +89,8 @@ function checkLinesExist(tables, { table, column, lineTable, lineColumn }, probl
   }
 }
 
-function checkCycles(rows, { fromColumn, toColumn, message }, problemLog) {
-  const edgeRows = rows.filter((row) => row[fromColumn] && row[toColumn]);
+function checkCycles(tables, { table, fromColumn, toColumn, message }, problemLog) {
+  const edgeRows = (tables[table] ?? []).filter((row) => row[fromColumn] && row[toColumn]);
   const rowsById = groupRows(edgeRows, (row) => row[fromColumn]);
   const successorsById = new Map(
     [...rowsById].map(([id, group]) => [id, group.map((row) => row[toColumn])]),
@@ -77,17 +101,16 @@ function checkCycles(rows, { fromColumn, toColumn, message }, problemLog) {
   }
 }
 
-function checkCreatorAliases(creatorRows, problemLog) {
-  const namedRows = creatorRows.filter(({ name }) => name);
-  const rowsByKey = new Map(namedRows.map((row) => [toSpellingKey(row.name), row]));
-  for (const row of namedRows) {
-    for (const alias of row.aliases ?? []) {
-      const ownerRow = rowsByKey.get(toSpellingKey(alias)) ?? row;
-      rowsByKey.set(toSpellingKey(alias), ownerRow);
-      if (ownerRow !== row) {
+function checkCreatorNames(creatorRows, problemLog) {
+  const rowsByKey = new Map();
+  for (const row of creatorRows.filter(({ name }) => name)) {
+    for (const name of [row.name, ...(row.aliases ?? [])]) {
+      const firstRow = rowsByKey.get(toSpellingKey(name)) ?? row;
+      rowsByKey.set(toSpellingKey(name), firstRow);
+      if (firstRow !== row) {
         problemLog.addError(
-          locateCell(row, 'aliases'),
-          `"${alias}" already means the creator in row ${ownerRow.origin.rowNumber}.`,
+          locateCell(row, name === row.name ? 'name' : 'aliases'),
+          `"${name}" already means the creator in row ${firstRow.origin.rowNumber}.`,
         );
       }
     }
@@ -109,39 +132,8 @@ export function validateTables(tables, problemLog) {
   for (const lineRows of [tables.recipeLines, tables.houseLines, tables.bookLines]) {
     checkLines(lineRows ?? [], problemLog);
   }
-  checkLinesExist(
-    tables,
-    { table: 'recipes', column: 'id', lineTable: 'recipeLines', lineColumn: 'recipe_id' },
-    problemLog,
-  );
-  checkLinesExist(
-    tables,
-    {
-      table: 'houseRecipes',
-      column: 'ingredient_id',
-      lineTable: 'houseLines',
-      lineColumn: 'house_ingredient_id',
-    },
-    problemLog,
-  );
-  checkCycles(
-    tables.ingredients ?? [],
-    {
-      fromColumn: 'id',
-      toColumn: 'parent_id',
-      message: 'An ingredient cannot be a style of itself',
-    },
-    problemLog,
-  );
-  checkCycles(
-    tables.houseLines ?? [],
-    {
-      fromColumn: 'house_ingredient_id',
-      toColumn: 'ingredient_id',
-      message: 'A house recipe cannot be made from itself',
-    },
-    problemLog,
-  );
-  checkCreatorAliases(tables.creators ?? [], problemLog);
+  for (const relation of REQUIRED_LINE_RELATIONS) checkLinesExist(tables, relation, problemLog);
+  for (const relation of ACYCLIC_RELATIONS) checkCycles(tables, relation, problemLog);
+  checkCreatorNames(tables.creators ?? [], problemLog);
   checkBookEntries(tables.bookEntries ?? [], problemLog);
 }

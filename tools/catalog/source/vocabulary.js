@@ -1,8 +1,12 @@
 import { groupRows } from '../collections.js';
 
-/** Spellings that differ only in case, spacing or apostrophe style have the same key. */
+/** Spellings that differ only in case, spacing or punctuation have the same key. */
 export function toSpellingKey(text) {
-  return text.toLowerCase().replace(/\s/g, '').replace(/’/g, "'");
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replaceAll('&', 'and')
+    .replace(/[\s\p{P}]/gu, '');
 }
 
 function isMixedCase(text) {
