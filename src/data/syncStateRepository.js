@@ -5,7 +5,7 @@
  * @property {string | null} pullCursor The server's `nextSince`; null requests every row.
  * @property {number} serverOffsetMs Server time minus device time.
  * @property {number | null} lastSyncAt Device time of the last completed sync.
- * @property {number | null} tokenIssuedAt Server time at which the stored token was issued.
+ * @property {number | null} tokenIssuedAt Device time at which the stored token arrived.
  */
 
 /** @returns {Promise<SyncState>} */

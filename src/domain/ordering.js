@@ -28,9 +28,14 @@ export function planMove(rows, field, movedRow, toIndex) {
   }
   const lowerBound = index === 0 ? -1 : otherRows[index - 1][field];
   const midpoint = Math.floor((lowerBound + otherRows[index][field]) / 2);
-  if (midpoint > lowerBound) return [{ row: movedRow, position: midpoint }];
+  let position = Math.max(midpoint, lowerBound + 1);
+  const updates = [{ row: movedRow, position }];
 
-  return [...otherRows.slice(0, index), movedRow, ...otherRows.slice(index)]
-    .map((row, rowIndex) => ({ row, position: (rowIndex + 1) * POSITION_GAP }))
-    .filter(({ row, position }) => row[field] !== position);
+  // With no free position between the neighbours, the following rows shift until there is a gap.
+  for (const row of otherRows.slice(index)) {
+    if (row[field] > position) break;
+    position += 1;
+    updates.push({ row, position });
+  }
+  return updates;
 }

@@ -1,6 +1,9 @@
+import { createApiClient } from '../api/apiClient.js';
+import { purgeTombstones } from '../data/accountRepository.js';
 import { initializeDatabase } from '../data/database.js';
 import { loadPreferences } from '../data/preferences.js';
 import { createUserRecords, readSnapshot } from '../data/userRecords.js';
+import { createAccountStore } from './accountStore.js';
 import { createCatalogStore } from './catalogStore.js';
 import { toUserError } from './failures.js';
 import { createNoticeStore } from './noticeStore.js';
@@ -18,13 +21,36 @@ async function loadStores(services) {
   const { createId, getTime } = services;
   const records = createUserRecords({ database, createId, getTime });
   const noticeStore = createNoticeStore();
-  const context = { services, database, preferences, records, noticeStore };
+  const api = createApiClient(services.apiUrl);
+  const context = { services, api, database, preferences, records, noticeStore };
 
   const catalogStore = await createCatalogStore(context);
   const snapshot = await database.read(readSnapshot);
+  const { accountStore, startAutomaticSync } = await createAccountStore({
+    ...context,
+    catalogStore,
+  });
+
+  /** Starts sync and the catalog update check without waiting for either. Returns a stop function. */
+  function startBackgroundWork() {
+    const { checkForUpdateIfDue } = catalogStore.getState();
+    const stopAutomaticSync = startAutomaticSync();
+    const unsubscribeAppState = services.appState.subscribe((isActive) => {
+      if (isActive) checkForUpdateIfDue().catch(console.error);
+    });
+    checkForUpdateIfDue().catch(console.error);
+    database.write((connection) => purgeTombstones(connection, getTime())).catch(console.error);
+    return () => {
+      stopAutomaticSync();
+      unsubscribeAppState();
+    };
+  }
+
   return {
+    startBackgroundWork,
     noticeStore,
     catalogStore,
+    accountStore,
     userStore: createUserStore({ ...context, snapshot, catalogStore }),
     settingsStore: createSettingsStore({ ...context, snapshot }),
   };

@@ -1,0 +1,81 @@
+import { storePull } from '../data/accountRepository.js';
+import {
+  acknowledgeBatch,
+  countPendingRows,
+  lowerEditTimes,
+  prepareBatch,
+} from '../data/pushRepository.js';
+import { readSyncState, updateSyncState } from '../data/syncStateRepository.js';
+
+/** React Native's AbortSignal has no `throwIfAborted`. */
+export function throwIfAborted(signal) {
+  if (signal.aborted) throw new Error('The operation was aborted');
+}
+
+/**
+ * One sync: pushes the pending rows in batches, then pulls. Each transaction first checks `signal`,
+ * so a response that outlives its login changes nothing.
+ */
+export async function exchangeRows({ api, database, records, getTime, token, signal }) {
+  const unlessAborted = (task) => (connection) => {
+    throwIfAborted(signal);
+    return task(connection);
+  };
+
+  // Measured on arrival, the offset errs low by the latency, so it never puts an edit in the future.
+  const addOffset = (response) => ({
+    ...response,
+    serverOffsetMs: response.serverTime - getTime(),
+  });
+
+  /**
+   * The server would clamp a future time anew on each retry, letting a repeated push beat a later
+   * edit. The device's clock may have changed since the last sync, so an empty push gets the time.
+   */
+  async function lowerFutureTimes() {
+    const { serverTime, serverOffsetMs } = addOffset(await api.pushRows({}, { token, signal }));
+    await database.write(
+      unlessAborted(async (connection) => {
+        await updateSyncState(connection, { serverOffsetMs });
+        // The extra millisecond keeps an edit later than the stored version that it replaces.
+        await lowerEditTimes(connection, serverTime + 1);
+      }),
+    );
+  }
+
+  async function pushPendingRows() {
+    if ((await database.read(countPendingRows)) === 0) return;
+    await lowerFutureTimes();
+    let batch;
+    do {
+      batch = await database.write(unlessAborted(prepareBatch));
+      const { rejectedRows } = await api.pushRows(batch.rowsByTable, { token, signal });
+      await database.write(
+        unlessAborted((connection) => acknowledgeBatch(connection, batch, rejectedRows)),
+      );
+    } while (batch.hasMore);
+  }
+
+  async function pullChangedRows() {
+    const { pullCursor } = await database.read(readSyncState);
+    const response = addOffset(await api.pullRows(pullCursor, { token, signal }));
+    await records.writeInBulk(
+      unlessAborted(async (connection) => {
+        await updateSyncState(connection, { serverOffsetMs: response.serverOffsetMs });
+        return storePull(connection, response);
+      }),
+    );
+  }
+
+  try {
+    await pushPendingRows();
+  } catch (error) {
+    // A full account refuses every push, but the other devices' changes can still arrive.
+    if (error.code === 'account_full') await pullChangedRows();
+    throw error;
+  }
+  await pullChangedRows();
+  await database.write(
+    unlessAborted((connection) => updateSyncState(connection, { lastSyncAt: getTime() })),
+  );
+}
