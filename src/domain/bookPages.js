@@ -9,6 +9,10 @@ export function toBookSearchText(searchText) {
   return /^\d{1,3}$/.test(trimmedText) ? `page ${trimmedText}` : searchText;
 }
 
+export function isPageSearch(searchText) {
+  return parseSearchText(toBookSearchText(searchText)).page !== null;
+}
+
 /**
  * The printed drinks that match, as `{ bookEntry, recipe }` in page order. A drink that is only in
  * the book has a null `recipe` and passes no filter. When the text asks for a page on which no

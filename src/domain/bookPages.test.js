@@ -1,5 +1,5 @@
 import { buildIndex } from '../../testing/buildIndex.js';
-import { listBookPages, toBookSearchText } from './bookPages.js';
+import { isPageSearch, listBookPages, toBookSearchText } from './bookPages.js';
 
 const index = buildIndex({
   recipes: [
@@ -92,4 +92,13 @@ test.each([
   ['french 75', 'french 75'],
 ])('toBookSearchText turns %j into %j', (searchText, expected) => {
   expect(toBookSearchText(searchText)).toBe(expected);
+});
+
+test.each([
+  ['64', true],
+  ['rum p.64', true],
+  ['p', false],
+  ['1934', false],
+])('isPageSearch(%j) is %j', (searchText, expected) => {
+  expect(isPageSearch(searchText)).toBe(expected);
 });

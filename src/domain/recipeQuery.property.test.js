@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildIndex, queryNames } from '../../testing/buildIndex.js';
 import { BOOK_STATUSES } from './bookComparison.js';
 import { countFacets } from './facets.js';

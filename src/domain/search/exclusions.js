@@ -3,7 +3,7 @@ import { findRecipesContaining, getContainerIdsByIngredientId } from '../ingredi
 import { foldText } from './foldText.js';
 import { EXCLUSION_KEYWORDS } from './keywords.js';
 import { getSearchIndex } from './searchIndex.js';
-import { toSingular } from './synonyms.js';
+import { listSingulars } from './synonyms.js';
 
 // What "no …" can name. An ingredient excludes the same recipes as the without-ingredient filter.
 const getExcludables = memoizeOne((index) => {
@@ -43,11 +43,9 @@ export function resolveExclusion(index, nextWords) {
 
 /** Prefers whole words, so "no gin" keeps ginger; a prefix serves while the word is half-typed. */
 function filterByPhrase(excludables, phrase) {
-  const [wholePhrase, singular, prefix] = [` ${phrase} `, ` ${toSingular(phrase)} `, ` ${phrase}`];
-  const matches = excludables.filter(
-    ({ text }) => text.includes(wholePhrase) || text.includes(singular),
-  );
-  return matches.length > 0 ? matches : excludables.filter(({ text }) => text.includes(prefix));
+  const filterByText = (part) => excludables.filter(({ text }) => text.includes(part));
+  const matches = [phrase, ...listSingulars(phrase)].flatMap((form) => filterByText(` ${form} `));
+  return matches.length > 0 ? matches : filterByText(` ${phrase}`);
 }
 
 /** A space on both sides of every word lets `includes` test for word boundaries. */

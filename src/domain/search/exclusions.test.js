@@ -4,10 +4,10 @@ const index = buildIndex({
   recipes: [
     { name: 'Mule', baseSpirit: 'Agave', lines: ['mezcal', 'ginger-beer'] },
     { name: 'Fizz', baseSpirit: 'Agave', lines: ['mezcal', 'ginger-syrup', 'egg-white'] },
-    { name: 'Alexander', baseSpirit: 'Gin', type: 'Daisy', lines: ['gin', 'cream'] },
+    { name: 'Alexander', baseSpirit: 'Gin', lines: ['gin', 'cream'] },
     { name: 'Tom and Jerry', lines: ['white-rum', 'batter'] },
     { name: 'Corpse Reviver No. 1', baseSpirit: 'Brandy' },
-    { name: 'Corpse Reviver No. 2', baseSpirit: 'Gin' },
+    { name: 'Corpse Reviver No. 2', baseSpirit: 'Gin', type: 'Daisy' },
     { name: 'Shirley Temple', baseSpirit: 'No alcohol' },
   ],
   houseRecipes: [{ ingredientId: 'batter', lines: ['egg', 'sugar'] }],
@@ -41,6 +41,10 @@ test.each(['no egg no cream', 'no egg or cream', 'without egg and cream', 'no eg
     ]);
   },
 );
+
+test('a misspelled exclusion is corrected', () => {
+  expect(searchNames(index, 'gin no craem')).toEqual(['Corpse Reviver No. 2']);
+});
 
 test('excluding gin keeps ginger', () => {
   expect(searchNames(index, 'mezcal no gin')).toEqual(['Fizz', 'Mule']);

@@ -2,8 +2,9 @@ import { getDecadeRange } from '../years.js';
 import { foldWords } from './foldText.js';
 import { PAGE_KEYWORDS } from './keywords.js';
 
-/** Search text beyond this many characters is ignored, which bounds the work of a keystroke. */
+// Search text beyond either limit is ignored, which bounds the work of a keystroke.
 export const MAX_SEARCH_LENGTH = 120;
+export const MAX_WORD_COUNT = 14;
 
 const PAGE_PATTERN = new RegExp(`(?:^|[\\s,(])(?:${PAGE_KEYWORDS.join('|')})\\.?\\s*(\\d{1,4})\\b`);
 
@@ -46,7 +47,12 @@ export function parseSearchText(searchText) {
       return ' ';
     });
   }
-  return { words: foldWords(text), isLastWordComplete: text.endsWith(' '), dateRanges, page };
+  return {
+    words: foldWords(text).slice(0, MAX_WORD_COUNT),
+    isLastWordComplete: text.endsWith(' '),
+    dateRanges,
+    page,
+  };
 }
 
 /** The inverse of `parseSearchText`, up to folding and order. */

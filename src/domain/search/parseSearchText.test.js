@@ -1,4 +1,9 @@
-import { formatSearchText, MAX_SEARCH_LENGTH, parseSearchText } from './parseSearchText.js';
+import {
+  formatSearchText,
+  MAX_SEARCH_LENGTH,
+  MAX_WORD_COUNT,
+  parseSearchText,
+} from './parseSearchText.js';
 
 test.each([
   ['1930s', 1930, 1939],
@@ -43,6 +48,10 @@ test('words around a date and a page are kept', () => {
 
 test('text beyond MAX_SEARCH_LENGTH is ignored', () => {
   expect(parseSearchText('x'.repeat(5000)).words).toEqual(['x'.repeat(MAX_SEARCH_LENGTH)]);
+});
+
+test('words beyond MAX_WORD_COUNT are ignored', () => {
+  expect(parseSearchText('x '.repeat(50)).words).toHaveLength(MAX_WORD_COUNT);
 });
 
 test('formatSearchText gives text that parses to the same query', () => {

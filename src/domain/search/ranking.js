@@ -15,24 +15,14 @@ const WHOLE_WORD_BONUS = 4;
 const SAME_ATTRIBUTE_BONUS = 60;
 const NAME_START_BONUS = 1;
 const EXACT_NAME_BONUS = 10000;
-const SPIRIT_PREFIX_SCORE = 1;
+const UNLIKELY_PREFIX_DIVISOR = 10;
 
 /** Maps each recipe that matches all `terms` (at least one) to its relevance for the typed `words`. */
 export function scoreRecipes(index, terms, words) {
-  const { spiritWords } = getSearchIndex(index);
+  if (terms.some(({ matches }) => matches.size === 0)) return new Map();
   let totals = null;
   terms.forEach((term, position) => {
-    const previousTotals = totals;
-    const isSpirit = spiritWords.has(term.word);
-    totals = new Map();
-    term.matches.forEach((isWholeWord, attribute) => {
-      // For "gin", every gin drink ranks above a name that starts with "Ginger".
-      let score =
-        isSpirit && !isWholeWord ? SPIRIT_PREFIX_SCORE : scoreMatch(attribute, isWholeWord);
-      // For "dry vermouth", that ingredient ranks above dry gin with sweet vermouth.
-      if (terms[position - 1]?.matches.has(attribute)) score += SAME_ATTRIBUTE_BONUS;
-      raiseTotals(totals, previousTotals, attribute.recipes, score);
-    });
+    totals = addTermScores(totals, scoreAttributes(index, term, terms[position - 1]));
   });
   addNameBonuses(totals, terms, words);
   return totals;
@@ -42,14 +32,32 @@ export function scoreMatch({ field }, isWholeWord) {
   return FIELD_SCORES[field] + (isWholeWord ? WHOLE_WORD_BONUS : 0);
 }
 
-/** A term adds its best score to a recipe, and only to a recipe that matched the previous terms. */
-function raiseTotals(totals, previousTotals, recipes, score) {
-  recipes.forEach((recipe) => {
-    const previousTotal = previousTotals ? previousTotals.get(recipe) : 0;
-    if (previousTotal === undefined) return;
-    const total = previousTotal + score;
-    if (total > (totals.get(recipe) ?? 0)) totals.set(recipe, total);
+function scoreAttributes(index, { word, matches }, previousTerm) {
+  const { spiritWords, surnames } = getSearchIndex(index);
+  // A spirit or a surname is rarely meant as a prefix: for "gin", gin drinks precede "Ginger Snap".
+  const isPrefixUnlikely = spiritWords.has(word) || surnames.has(word);
+  return Array.from(matches.keys(), (attribute) => {
+    const isWholeWord = matches.get(attribute);
+    let score = scoreMatch(attribute, isWholeWord);
+    if (isPrefixUnlikely && !isWholeWord) score /= UNLIKELY_PREFIX_DIVISOR;
+    // For "dry vermouth", that ingredient ranks above dry gin with sweet vermouth.
+    if (previousTerm?.matches.has(attribute)) score += SAME_ATTRIBUTE_BONUS;
+    return { recipes: attribute.recipes, score };
   });
+}
+
+/** A term adds its best score to each recipe that matched the earlier terms, and drops the rest. */
+function addTermScores(previousTotals, scoredAttributes) {
+  const totals = new Map();
+  scoredAttributes.forEach(({ recipes, score }) => {
+    recipes.forEach((recipe) => {
+      const previousTotal = previousTotals ? previousTotals.get(recipe) : 0;
+      if (previousTotal === undefined) return;
+      const total = previousTotal + score;
+      if (total > (totals.get(recipe) ?? 0)) totals.set(recipe, total);
+    });
+  });
+  return totals;
 }
 
 /** Names are compared without spaces, as typed and without stop words ("an old fashioned"). */

@@ -9,7 +9,7 @@ import { listPhraseVariants } from './synonyms.js';
 /**
  * The inverted index, built at the first keystroke. Its unit is the attribute: one value of one
  * field, such as the type "Sour", as `{ field, value, phrases, recipes }`, where `phrases` are the
- * folded texts that name the value.
+ * folded texts that name the value, its own name first.
  */
 export const getSearchIndex = memoizeOne((index) => {
   const attributes = listAttributes(index);
@@ -17,6 +17,7 @@ export const getSearchIndex = memoizeOne((index) => {
     attributes,
     vocabulary: buildVocabulary(attributes, splitPhrase),
     spiritWords: new Set(index.spirits.map(foldText)),
+    surnames: new Set(index.creators.map(({ sortName }) => foldText(sortName.split(',')[0]))),
   };
 });
 

@@ -26,7 +26,9 @@ export function runSearch(index, candidates, query) {
   for (const words of generateCorrections(index, query.words, typedResult.terms)) {
     const correctedText = formatSearchText({ ...query, words });
     const result = matchAllowingHalfTyped(index, candidates, parseSearchText(correctedText));
-    if (result.recipes.length > 0) return { ...result, correctedText };
+    // "no dairy" must not become a search for the words "no" and "daisy".
+    if (result.recipes.length > 0 && !result.hasUnresolvedNegation)
+      return { ...result, correctedText };
   }
   return typedResult;
 }
@@ -39,7 +41,7 @@ function matchAllowingHalfTyped(index, candidates, query) {
 
 function matchQuery(index, candidates, query) {
   const { words, dateRanges, page } = query;
-  const { terms, exclusions } = resolveWords(index, query);
+  const { terms, exclusions, hasUnresolvedNegation } = resolveWords(index, query);
   const termScores = terms.length > 0 ? scoreRecipes(index, terms, words) : null;
 
   const predicates = [
@@ -53,7 +55,7 @@ function matchQuery(index, candidates, query) {
     predicates.length > 0
       ? new Map(recipes.map((recipe) => [recipe, termScores?.get(recipe) ?? 0]))
       : null;
-  return { recipes, scores, correctedText: null, query, terms, exclusions };
+  return { recipes, scores, correctedText: null, query, terms, exclusions, hasUnresolvedNegation };
 }
 
 function isOnPage({ pageNumber }, page) {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildIndex, listKeystrokes, searchNames } from '../../../testing/buildIndex.js';
 import { listBookPages } from '../bookPages.js';
 import { queryRecipes } from '../recipeQuery.js';
@@ -52,6 +52,19 @@ describe('fields', () => {
     ['year', '1934', ['Zombie']],
   ])('the %s matches %j', (_, searchText, expected) => {
     expect(searchNames(index, searchText)).toEqual(expected);
+  });
+
+  test("a surname lists the creator's drinks, then only matching drink and ingredient names", () => {
+    const surnameIndex = buildIndex({
+      recipes: [
+        { name: 'Penicillin', creator: 'Sam Ross' },
+        { name: 'Rossini' },
+        { name: 'Spritz', lines: ['rosso-aperitivo'] },
+        { name: 'Manhattan', lines: ['sweet-vermouth'] },
+      ],
+      ingredients: [{ id: 'sweet-vermouth', aliases: ['Rosso vermouth'] }],
+    });
+    expect(searchNames(surnameIndex, 'ross')).toEqual(['Penicillin', 'Rossini', 'Spritz']);
   });
 
   test('a drink that is only in the book is not listed', () => {

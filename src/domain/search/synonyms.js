@@ -27,7 +27,8 @@ export function listPhraseVariants(phrase) {
     : [phrase, variant];
 }
 
-/** "limes" → "lime", "cherries" → "cherry". Only a guess, for words that match nothing as typed. */
-export function toSingular(word) {
-  return word.replace(/ies$/, 'y').replace(/([a-z]{3})s$/, '$1');
+/** What `word` could be the plural of: "cherries" → "cherrie", "cherry". */
+export function listSingulars(word) {
+  if (!/[a-z]{3}s$/.test(word)) return [];
+  return word.endsWith('ies') ? [word.slice(0, -1), `${word.slice(0, -3)}y`] : [word.slice(0, -1)];
 }

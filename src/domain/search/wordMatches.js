@@ -1,0 +1,48 @@
+import { findByPrefix, findByWord, getCompoundVocabulary, getSearchIndex } from './searchIndex.js';
+import { listSingulars } from './synonyms.js';
+
+const INGREDIENT_FIELDS = new Set(['ingredient', 'style']);
+
+/**
+ * The term for one of the typed `words`: `{ word, matches }`, where `matches` maps each attribute
+ * that the word matches to whether it matches a whole word.
+ */
+export function resolveTerm(index, typedWord, words) {
+  const { word, items } = lookUpWord(index, typedWord);
+  const { spiritWords, surnames } = getSearchIndex(index);
+  const matches = new Map();
+  const partialStyleMatches = new Map();
+  for (const item of items) {
+    const isWholeWord = item.word === word;
+    item.attributes.forEach((attribute) => {
+      if (INGREDIENT_FIELDS.has(attribute.field)) {
+        // "gin" must not list a drink for its ginger, nor "ross" for the alias "rosso vermouth".
+        if (spiritWords.has(word) && !isWholeWord) return;
+        if (surnames.has(word) && !` ${attribute.phrases[0]}`.includes(` ${word}`)) return;
+      }
+      const isPartialStyle = attribute.field === 'style' && !isFullyTyped(attribute, words);
+      const target = isPartialStyle ? partialStyleMatches : matches;
+      if (isWholeWord || !target.has(attribute)) target.set(attribute, isWholeWord);
+    });
+  }
+  // Part of a style's name counts only when the word matches nothing else: "plymouth" lists the
+  // gin drinks, but "vanilla" does not list every drink whose vodka could be vanilla vodka.
+  return { word, matches: matches.size > 0 ? matches : partialStyleMatches };
+}
+
+function isFullyTyped({ phrases }, words) {
+  return phrases.some((phrase) => phrase.split(' ').every((word) => words.includes(word)));
+}
+
+/** The vocabulary items that start with `word`, else its singular's, else its compounds'. */
+function lookUpWord(index, word) {
+  const { vocabulary } = getSearchIndex(index);
+  const items = findByPrefix(vocabulary, word);
+  if (items.length > 0) return { word, items };
+
+  for (const singular of listSingulars(word)) {
+    const attributes = findByWord(vocabulary, singular);
+    if (attributes.length > 0) return { word: singular, items: [{ word: singular, attributes }] };
+  }
+  return { word, items: findByPrefix(getCompoundVocabulary(index), word) };
+}
