@@ -1,5 +1,6 @@
 // Floor and wall are emissive warm white and fall to near black just outside the frame, which gives
 // glass its dark edges. Lengths in this module are in frame widths, relative to the camera's target.
+import { DISTANCE_RATIO } from './camera.js';
 import { encodeSrgb } from './color.js';
 import { lerp, scaleVector, smoothstep } from './math.js';
 import { formatNumber, formatVector } from './pov.js';
@@ -18,7 +19,8 @@ const FLOOR_REFLECTION = 0.12;
 /** The linear colour of the unshadowed backdrop at a point. */
 export function getBackdropColor(x, y, z) {
   const glow = Math.exp(-((x + 0.11) ** 2 + (y * y) / 2 + (z - 0.8) ** 2 / 4.6));
-  const sideFalloff = lerp(1, 0.05, smoothstep(0.82, 1.25, Math.abs(x)));
+  const visibleHalfWidth = 0.5 * (1 + z / DISTANCE_RATIO);
+  const sideFalloff = lerp(1, 0.05, smoothstep(0.08, 0.5, Math.abs(x) - visibleHalfWidth));
   const topFalloff = lerp(1, 0.15, smoothstep(1, 2.2, y));
   const frontFalloff = lerp(1, 0.2, smoothstep(1, 1.55, -z));
   return scaleVector(BACKDROP_TINT, (0.7 + 0.24 * glow) * sideFalloff * topFalloff * frontFalloff);

@@ -3,7 +3,7 @@ import { formatNumber, formatVector } from './pov.js';
 
 const DEFAULT_ELEVATION = 15;
 /** Camera distance in frame widths: a 16° lens. */
-const DISTANCE_RATIO = 3.6;
+export const DISTANCE_RATIO = 3.6;
 /** The fraction of the frame that the subject's longer side fills. */
 const FILL_RATIO = 0.87;
 const OUTLINE_POINT_COUNT = 16;

@@ -1,4 +1,4 @@
-const HEX_COLOR_PATTERN = /^#([0-9a-f]{2})([0-9a-f]{2})([0-9a-f]{2})$/i;
+export const HEX_COLOR_PATTERN = /^#([0-9a-f]{2})([0-9a-f]{2})([0-9a-f]{2})$/i;
 
 /** Converts '#rrggbb' to sRGB channels in 0..255. */
 export function parseSrgb(hexColor) {

@@ -1,7 +1,7 @@
 import { createRange, lerp } from './math.js';
 import { createMesh } from './mesh.js';
 
-const DEFAULT_SEGMENT_COUNT = 72;
+const DEFAULT_SEGMENT_COUNT = 112;
 const LONG_FILLET_LENGTH = 1;
 const LONG_FILLET_STEP_COUNT = 14;
 const SHORT_FILLET_STEP_COUNT = 5;

@@ -9,7 +9,7 @@ const MAIN_PASS = { glassFilter: 1, transparentModifier: 'no_shadow' };
 
 function formatHeader({ glassFilter, transparentModifier }) {
   return `#version 3.7;
-    global_settings{assumed_gamma 1 max_trace_level 18 adc_bailout .02}
+    global_settings{assumed_gamma 1 max_trace_level 18 adc_bailout .034}
     #default{finish{ambient 0 diffuse .8}}
     #macro Transparent() ${transparentModifier} #end
     #declare GlassFilter=${glassFilter};
