@@ -59,6 +59,7 @@ describe('fields', () => {
       recipes: [
         { name: 'Penicillin', creator: 'Sam Ross' },
         { name: 'Rossini' },
+        { name: 'Americano', creator: 'Bar Rosso' },
         { name: 'Spritz', lines: ['rosso-aperitivo'] },
         { name: 'Manhattan', lines: ['sweet-vermouth'] },
       ],

@@ -1,6 +1,7 @@
 import { findByPrefix, findByWord, getCompoundVocabulary, getSearchIndex } from './searchIndex.js';
 import { listSingulars } from './synonyms.js';
 
+const NAME_FIELDS = new Set(['name', 'printedName']);
 const INGREDIENT_FIELDS = new Set(['ingredient', 'style']);
 
 /**
@@ -9,17 +10,13 @@ const INGREDIENT_FIELDS = new Set(['ingredient', 'style']);
  */
 export function resolveTerm(index, typedWord, words) {
   const { word, items } = lookUpWord(index, typedWord);
-  const { spiritWords, surnames } = getSearchIndex(index);
+  const isAllowed = createMatchRule(index, word);
   const matches = new Map();
   const partialStyleMatches = new Map();
   for (const item of items) {
     const isWholeWord = item.word === word;
     item.attributes.forEach((attribute) => {
-      if (INGREDIENT_FIELDS.has(attribute.field)) {
-        // "gin" must not list a drink for its ginger, nor "ross" for the alias "rosso vermouth".
-        if (spiritWords.has(word) && !isWholeWord) return;
-        if (surnames.has(word) && !` ${attribute.phrases[0]}`.includes(` ${word}`)) return;
-      }
+      if (!isAllowed(attribute, isWholeWord)) return;
       const isPartialStyle = attribute.field === 'style' && !isFullyTyped(attribute, words);
       const target = isPartialStyle ? partialStyleMatches : matches;
       if (isWholeWord || !target.has(attribute)) target.set(attribute, isWholeWord);
@@ -28,6 +25,23 @@ export function resolveTerm(index, typedWord, words) {
   // Part of a style's name counts only when the word matches nothing else: "plymouth" lists the
   // gin drinks, but "vanilla" does not list every drink whose vodka could be vanilla vodka.
   return { word, matches: matches.size > 0 ? matches : partialStyleMatches };
+}
+
+/** A word that is a base spirit or a creator's surname matches less than other words do. */
+function createMatchRule(index, word) {
+  const { spiritWords, surnames } = getSearchIndex(index);
+  if (spiritWords.has(word)) {
+    // "gin" must not list a drink for its ginger.
+    return ({ field }, isWholeWord) => isWholeWord || !INGREDIENT_FIELDS.has(field);
+  }
+  if (surnames.has(word)) {
+    // "ross" must not match the alias "Rosso vermouth", nor "beach" the creator "Beachbum Berry".
+    return ({ field, phrases: [ownName] }, isWholeWord) =>
+      INGREDIENT_FIELDS.has(field)
+        ? ` ${ownName}`.includes(` ${word}`)
+        : isWholeWord || NAME_FIELDS.has(field);
+  }
+  return () => true;
 }
 
 function isFullyTyped({ phrases }, words) {
