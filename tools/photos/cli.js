@@ -3,7 +3,6 @@ import { fileURLToPath } from 'node:url';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import sharp from 'sharp';
 import { runContactSheetCommand, runRenderCommand } from './pipeline/commands.js';
-import { MIN_PICTURE_SIZE } from './pipeline/jpeg.js';
 import { KINDS } from './pipeline/subjects.js';
 
 const DEFAULT_CATALOG_DIRECTORY = fileURLToPath(new URL('../../catalog', import.meta.url));
@@ -11,6 +10,7 @@ const DEFAULT_SHEET_DIRECTORY = fileURLToPath(
   new URL('../../build/contact-sheets', import.meta.url),
 );
 const DEFAULT_PICTURE_SIZE = 720;
+const MIN_PICTURE_SIZE = 32;
 const MAX_PICTURE_SIZE = 4096;
 const MAX_COUNT = 64;
 

@@ -1,24 +1,25 @@
 import sharp from 'sharp';
-import { sampleNoise } from '../studio/random.js';
+import { memoizeByKey } from '../studio/memoize.js';
+import { createRandom } from '../studio/random.js';
 import { createPixelTexture } from '../studio/texture.js';
 
-const JPEG_OPTIONS = { quality: 82, mozjpeg: true, chromaSubsampling: '4:4:4' };
-/** Softens the stair steps that the low antialiasing depth leaves. */
-const SOFTENING_KERNEL = { width: 3, height: 3, kernel: [0, 1, 0, 1, 9, 1, 0, 1, 0] };
-const GRAIN_TILE_SIZE = 64;
+const JPEG_OPTIONS = { quality: 86, mozjpeg: true, chromaSubsampling: '4:4:4' };
+/** Softens the stair steps that antialiasing leaves around highlights brighter than white. */
+const SOFTENING_KERNEL = { width: 3, height: 3, kernel: [0, 1, 0, 1, 10, 1, 0, 1, 0] };
+const NEUTRAL_GRAY = 128;
 const GRAIN_AMPLITUDE = 4;
 
 /** Grain hides banding in the backdrop's gradient. */
-const GRAIN_TEXTURE = createPixelTexture(GRAIN_TILE_SIZE, (u, v) =>
-  Array(3).fill(128 + GRAIN_AMPLITUDE * sampleNoise(u * 48, v * 48)),
-);
+const getGrainPng = memoizeByKey((size) => {
+  const random = createRandom('grain');
+  const shadePixel = () => Array(3).fill(NEUTRAL_GRAY + GRAIN_AMPLITUDE * (random() - random()));
+  return createPixelTexture(size, shadePixel).encodePng();
+});
 
-export const MIN_PICTURE_SIZE = GRAIN_TILE_SIZE;
-
-export async function encodeJpeg(imagePath) {
+export async function encodeJpeg(imagePath, size) {
   return sharp(imagePath)
     .convolve(SOFTENING_KERNEL)
-    .composite([{ input: await GRAIN_TEXTURE.encodePng(), tile: true, blend: 'hard-light' }])
+    .composite([{ input: await getGrainPng(size), blend: 'hard-light' }])
     .jpeg(JPEG_OPTIONS)
     .toBuffer();
 }

@@ -7,7 +7,8 @@ import { encodeJpeg } from './jpeg.js';
 import { runPovray } from './povray.js';
 
 const LINEAR_OUTPUT_OPTIONS = ['File_Gamma=1'];
-const ANTIALIASING_OPTIONS = ['+A0.15', '+AM1', '+R2', '-J'];
+/** Method 2 shares corner samples between pixels, so it is smoother for the same cost. */
+const ANTIALIASING_OPTIONS = ['+A0.18', '+AM2', '+R2', '-J'];
 
 /** Renders the result of composeScene and returns a JPEG of `size` pixels square. */
 export async function renderScene(scene, size) {
@@ -31,7 +32,7 @@ export async function renderScene(scene, size) {
       size,
       options: ANTIALIASING_OPTIONS,
     });
-    return await encodeJpeg(imagePath);
+    return await encodeJpeg(imagePath, size);
   } finally {
     await rm(directory, { recursive: true });
   }

@@ -1,7 +1,8 @@
 import { createRange, lerp } from './math.js';
 import { createMesh } from './mesh.js';
 
-const DEFAULT_SEGMENT_COUNT = 112;
+const DEFAULT_SEGMENT_COUNT = 96;
+const MAX_RADIAL_STEP = 0.35;
 const LONG_FILLET_LENGTH = 1;
 const LONG_FILLET_STEP_COUNT = 14;
 const SHORT_FILLET_STEP_COUNT = 5;
@@ -31,12 +32,23 @@ export function roundProfile(points) {
   });
 }
 
+/** Long slanted triangles have large, overlapping bounding boxes, which slow every ray down. */
+function subdivideProfile(profile) {
+  return profile.flatMap((point, index) => {
+    const next = profile[index + 1];
+    if (!next) return [point];
+    const stepCount = Math.max(1, Math.ceil(Math.abs(next[0] - point[0]) / MAX_RADIAL_STEP));
+    return createRange(stepCount).map((step) => lerp(point, next, step / stepCount));
+  });
+}
+
 /** Revolves a profile around y. Normals face outward when it runs from the axis outward and up. */
 export function createLathe(profile, options = {}) {
   const { displacePoint = (point) => point, segmentCount = DEFAULT_SEGMENT_COUNT } = options;
-  const rowCount = profile.length - 1;
+  const rows = subdivideProfile(profile);
+  const rowCount = rows.length - 1;
   const getPoint = (u, v) => {
-    const [radius, height] = profile[Math.round(v * rowCount)];
+    const [radius, height] = rows[Math.round(v * rowCount)];
     const angle = u * 2 * Math.PI;
     return displacePoint([radius * Math.sin(angle), height, radius * Math.cos(angle)]);
   };

@@ -1,10 +1,12 @@
 import { createGlassObject } from '../../studio/glass.js';
 import { roundProfile } from '../../studio/lathe.js';
+import { formatNumber } from '../../studio/pov.js';
 import { createHandleMesh } from './handle.js';
 import { createMetalCup } from './metalCup.js';
 import { VESSEL_PROFILES } from './profiles.js';
 import { createTikiMug } from './tikiMug.js';
 
+const RIM_OUTLINE_RADIUS = 0.017;
 const GLASS_HANDLE_RADIUS = 0.42;
 
 export const GLASS_NAMES = Object.keys(VESSEL_PROFILES);
@@ -27,8 +29,18 @@ export function getVessel(glassName) {
   };
 }
 
-function createGlass({ outer, inner, hasStem, handle }) {
-  const body = createGlassObject({ outer, inner, baseDistortion: hasStem ? 0 : 1 });
+/** A faint ring over the rim, whose far side would otherwise vanish against the backdrop. */
+function formatRimOutline({ inner, rimRadius, rimHeight }) {
+  const halfThickness = (rimRadius - inner.at(-1)[0]) / 2;
+  return `torus{${formatNumber(rimRadius - halfThickness)},${RIM_OUTLINE_RADIUS}
+    pigment{rgb .42 transmit .6} finish{diffuse 0 emission 1}
+    no_shadow no_reflection translate y*${formatNumber(rimHeight + halfThickness)}}`;
+}
+
+function createGlass(vessel) {
+  const { outer, inner, hasStem, handle } = vessel;
+  const body = `${createGlassObject({ outer, inner, baseDistortion: hasStem ? 0 : 1 })}
+    ${formatRimOutline(vessel)}`;
   if (!handle) return { sceneText: body };
   return {
     sceneText: `${body} object{${createHandleMesh(handle, GLASS_HANDLE_RADIUS)}
