@@ -13,9 +13,9 @@ export function indexIngredients(release, recipes) {
   );
   const ingredients = sortByName(
     release.ingredients.map((ingredient) => ({
-      ...ingredient,
       sortKey: toSortKey(ingredient.name),
       houseRecipe: houseRecipesById.get(ingredient.id) ?? null,
+      ...ingredient,
     })),
   );
   const ingredientsById = mapById(ingredients);

@@ -38,8 +38,8 @@ function indexRecipes(release, creatorsByName) {
   const recipes = release.recipes.map((fields) => {
     const lines = linesByRecipeId.get(fields.id) ?? [];
     const bookEntry = entriesByRecipeId.get(fields.id) ?? null;
-    const recipe = {
-      ...fields,
+    const isRevised = bookEntry !== null && fields.bookStatus === 'revised';
+    return {
       sortKey: toSortKey(fields.name),
       lines: lines.sort((left, right) => left.position - right.position),
       requiredIngredientIds: listLineIngredientIds({ lines }).filter(
@@ -48,9 +48,9 @@ function indexRecipes(release, creatorsByName) {
       spirits: listDistinct([fields.baseSpirit, fields.secondarySpirit ?? fields.baseSpirit]),
       creatorSortName: creatorsByName.get(fields.creator)?.sortName ?? null,
       bookEntry,
+      bookChanges: isRevised ? compareWithBook({ ...fields, lines }, bookEntry) : [],
+      ...fields,
     };
-    recipe.bookChanges = bookEntry ? compareWithBook(recipe, bookEntry) : [];
-    return recipe;
   });
   return sortByKey(recipes, ({ sortKey }) => sortKey);
 }
