@@ -115,7 +115,8 @@ export async function createSyncClient({ services, api, database, records, onSta
     },
 
     async signOut() {
-      const token = await tokenStore.readToken();
+      // An unreadable token must not keep the user signed in.
+      const token = await tokenStore.readToken().catch(console.error);
       await endSession();
       revokeTokenInBackground(api, token);
     },

@@ -1,0 +1,157 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+
+import { startRustBackend } from './support/backends.js';
+import {
+  readNotes,
+  saveNote,
+  startSignedInDevices,
+  syncDevices,
+  waitUntil,
+} from './support/devices.js';
+import { dropResponse, isPull, isRowPush } from './support/proxy.js';
+
+const backend = await startRustBackend();
+after(() => backend.close());
+
+test('an offline favorite is pending, and reaches the second device on reconnect', async (context) => {
+  const [a, b] = await startSignedInDevices(context, backend);
+  await a.connectLiveUpdates();
+  await b.connectLiveUpdates();
+
+  a.setConnected(false);
+  await a.user.toggleFavorite('negroni');
+  await waitUntil(() => a.account.pendingCount === 1 && a.account.syncStatus === 'offline');
+  a.setConnected(true);
+
+  await waitUntil(() => b.user.marks.size > 0 && a.account.pendingCount === 0);
+  assert.deepEqual(b.user.userState.favoriteRecipeIds, new Set(['negroni']));
+});
+
+test('the background closes the socket, and the foreground syncs', async (context) => {
+  const [a, b] = await startSignedInDevices(context, backend);
+  await b.connectLiveUpdates();
+  b.services.appState.setActive(false);
+  assert.equal(b.hasOpenSocket(), false);
+  await a.user.saveComment('negroni', 'While away');
+  await syncDevices(a);
+
+  b.services.appState.setActive(true);
+
+  await waitUntil(() => b.getComment('negroni') === 'While away');
+});
+
+test('the login and pending rows survive a restart', async (context) => {
+  const [a, b] = await startSignedInDevices(context, backend);
+  await saveNote(a, 'Before the restart');
+  await a.restartApp();
+  assert.equal(a.account.pendingCount, 1);
+  await syncDevices(a, b);
+  assert.deepEqual(await readNotes(b), ['Before the restart']);
+});
+
+test('a sync makes no row dirty', async (context) => {
+  const [a, b] = await startSignedInDevices(context, backend);
+  await a.settings.setUnit('ml');
+  await syncDevices(a, b, a, b);
+  assert.deepEqual([a.listPushedRows().length, b.listPushedRows().length], [1, 0]);
+  assert.ok(b.account.lastSyncAt > 0);
+});
+
+for (const [name, isMatch] of [
+  ['push', isRowPush],
+  ['pull', isPull],
+]) {
+  test(`an edit during a ${name} stays pending and is sent next`, async (context) => {
+    const [a, b] = await startSignedInDevices(context, backend);
+    await a.user.saveComment('negroni', 'First');
+    a.proxy.interceptOnce(isMatch, async (forward) => {
+      await a.user.saveComment('negroni', 'Edited');
+      return forward();
+    });
+
+    await syncDevices(a);
+    assert.deepEqual([a.getComment('negroni'), a.account.pendingCount], ['Edited', 1]);
+
+    await syncDevices(a, b);
+    assert.equal(b.getComment('negroni'), 'Edited');
+  });
+}
+
+test('a push whose response is lost doubles nothing, and its taps can be undone', async (context) => {
+  const [a, b] = await startSignedInDevices(context, backend);
+  await a.user.addRating('negroni', 'like');
+  await a.user.addRating('negroni', 'like');
+  a.proxy.interceptOnce(isRowPush, dropResponse);
+  await a.account.syncNow();
+  assert.deepEqual([a.account.syncStatus, a.account.pendingCount], ['failed', 3]);
+
+  await a.user.undoRating('negroni', 'like');
+  await syncDevices(a, b);
+
+  assert.equal(b.user.marks.get('negroni').likes, 1);
+  assert.equal((await b.user.readJournalEntries()).length, 1);
+});
+
+test('a Wi-Fi sign-in page does not count as an acknowledgement', async (context) => {
+  const [a] = await startSignedInDevices(context, backend, [{}]);
+  await saveNote(a, 'At the hotel');
+  a.proxy.interceptOnce(isRowPush, () => ({ status: 200, body: '<html>Welcome</html>' }));
+  await a.account.syncNow();
+  assert.equal(a.account.pendingCount, 1);
+  assert.match(a.account.syncMessage, /could not be reached/);
+});
+
+test('a note pasted with NUL and half an emoji is cleaned, and syncs', async (context) => {
+  const [a, b] = await startSignedInDevices(context, backend);
+  await saveNote(a, `\0${'🍸'.repeat(4000)}${'🍸'[0]}`);
+  await syncDevices(a, b);
+  assert.deepEqual(await readNotes(b), ['🍸'.repeat(4000)]);
+});
+
+test('a rejected row is kept and named, and is sent again only once edited', async (context) => {
+  const [a, b] = await startSignedInDevices(context, backend);
+  const id = await saveNote(a, 'Year zero', { occurredAt: Date.parse('0000-06-01T00:00:00Z') });
+  await saveNote(a, 'Valid');
+
+  await syncDevices(a, a, b);
+  assert.deepEqual(
+    a.account.rejectedRows.map(({ label }) => label),
+    ['Journal entry for Negroni'],
+  );
+  assert.equal(a.listPushedRows().length, 2);
+  assert.deepEqual([await readNotes(a), await readNotes(b)], [['Valid', 'Year zero'], ['Valid']]);
+
+  await saveNote(a, 'Corrected', { id });
+  await syncDevices(a, b);
+  assert.deepEqual(a.account.rejectedRows, []);
+  assert.deepEqual(await readNotes(b), ['Corrected', 'Valid']);
+});
+
+for (const [limit, entryCount, note] of [
+  ['1,000 rows', 1001, ''],
+  ['8 MB', 530, '🍸'.repeat(4000)],
+]) {
+  test(`more than ${limit} is sent in batches`, async (context) => {
+    const [a, b] = await startSignedInDevices(context, backend);
+    await Promise.all(Array.from({ length: entryCount }, () => saveNote(a, note)));
+    await syncDevices(a, b);
+    assert.equal((await readNotes(b)).length, entryCount);
+  });
+}
+
+test('a full account keeps new rows on the device, says so, and still pulls', async (context) => {
+  const [a, b] = await startSignedInDevices(context, backend);
+  await saveNote(b, 'From B');
+  await syncDevices(b);
+  await backend.runQuery('UPDATE users SET row_count = 100000 WHERE id = $1', [
+    a.account.account.userId,
+  ]);
+  await saveNote(a, 'From A');
+
+  await a.account.syncNow();
+
+  assert.match(a.account.syncMessage, /at most 100,?000 records/);
+  assert.equal(a.account.pendingCount, 1);
+  assert.deepEqual(await readNotes(a), ['From A', 'From B']);
+});

@@ -1,0 +1,39 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { createTestServices } from '../../testing/createTestServices.js';
+import { launchStores } from '../../testing/launchStores.js';
+
+describe('a build with no server', () => {
+  test('starts without an error', async () => {
+    const app = await launchStores();
+    app.stores.startBackgroundWork();
+    await app.user.toggleFavorite('negroni');
+    expect([app.catalog.updateStatus, app.account.syncStatus]).toEqual(['idle', 'idle']);
+  });
+
+  test('says so on sign-in and on an update check', async () => {
+    const app = await launchStores();
+    await expect(app.account.requestCode('a@example.com')).rejects.toThrow(
+      /not connected to a server/,
+    );
+    await app.catalog.checkForUpdate();
+    expect(app.catalog.updateMessage).toMatch(/not connected to a server/);
+  });
+});
+
+test.each([
+  ['is kept for 89 days', { dayCount: 89, ownerUserId: null, expectedRowCount: 1 }],
+  ['is purged after 90 days', { dayCount: 91, ownerUserId: null, expectedRowCount: 0 }],
+  ['is kept until its account has it', { dayCount: 91, ownerUserId: 'user', expectedRowCount: 1 }],
+])('a tombstone %s', async (_, { dayCount, ownerUserId, expectedRowCount }) => {
+  let time = Date.UTC(2026, 0, 1);
+  const app = await launchStores(createTestServices({ getTime: () => time }));
+  const connection = await app.services.openDatabase();
+  await connection.runAsync('UPDATE syncState SET ownerUserId = ?', [ownerUserId]);
+  await app.user.deleteList(await app.user.createList('Patio'));
+  time += dayCount * millisecondsInDay;
+
+  app.stores.startBackgroundWork();
+
+  expect(JSON.parse(await app.user.exportBackup()).recipeLists).toHaveLength(expectedRowCount);
+});
