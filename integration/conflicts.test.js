@@ -102,6 +102,20 @@ for (const [name, undoingIndex] of [
   });
 }
 
+test('an undo keeps the entry in which another device wrote while offline', async (context) => {
+  const [a, b] = await startSignedInDevices(context, backend);
+  await a.user.addRating('negroni', 'like');
+  await syncDevices(a, b);
+  const [entry] = await b.user.readJournalEntries();
+  await b.user.saveJournalEntry({ ...entry, note: 'Written offline' });
+  await syncDevices(a);
+
+  await a.user.undoRating('negroni', 'like');
+  await syncDevices(a, b, a);
+
+  assert.deepEqual([getLikeCount(a), await readNotes(a)], [0, ['Written offline']]);
+});
+
 test('a like undone before it was sent does not cancel that of another device', async (context) => {
   const [a, b] = await startSignedInDevices(context, backend);
   await a.user.addRating('negroni', 'like');

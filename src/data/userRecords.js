@@ -37,12 +37,12 @@ function createEditor({ connection, createId, serverTime }) {
   const getEditTime = (storedRow) => Math.max(serverTime, (storedRow?.updatedAt ?? 0) + 1);
 
   /** Saves `storedRow` (null for a new row) with `fields` applied; live unless `fields.deleted`. */
-  async function saveRow(table, storedRow, fields) {
+  async function saveRow(table, storedRow, fields, updatedAt = getEditTime(storedRow)) {
     const row = {
       ...(storedRow ?? { id: createId() }),
       deleted: false,
       ...fields,
-      updatedAt: getEditTime(storedRow),
+      updatedAt,
     };
     await saveLocalRows(connection, table, [row]);
     (change.rowsByTable[table] ??= []).push(row);

@@ -65,6 +65,7 @@ export async function undoRating(editor, recipeId, rating) {
     (tap && (await readLiveRow(connection, 'journalEntries', { id: tap.entryId }))) ??
     (await findTapEntry(connection, { recipeId, rating, tapNumber }));
   if (entry?.note === '' && entry.recipeId === recipeId && entry.rating === rating) {
-    await editor.saveRow('journalEntries', entry, { deleted: true });
+    // The earliest possible time lets a note that another device has yet to sync win.
+    await editor.saveRow('journalEntries', entry, { deleted: true }, entry.updatedAt + 1);
   }
 }
