@@ -7,7 +7,7 @@ import { createRevolvedPart } from '../solids.js';
 
 const FRUIT_ELEVATION = 18;
 const PILE_ELEVATION = 26;
-export const FLAT_LAY_ELEVATION = 44;
+export const FLAT_LAY_ELEVATION = 42;
 /** [x, z, lift] in piece diameters: a pyramid of four with loose pieces around it. */
 const PILE_POSITIONS = [
   [-0.5, 0.3, 0],

@@ -173,7 +173,7 @@ function createStrawberry({ color = '#c8101a', accent = '#e43424' }) {
   const half = createLengthwiseHalf(STRAWBERRY_PROFILE, skin, flesh);
   return arrangeWithCut(
     transformPart(whole, { rotation: [-14, 0, -38] }),
-    transformPart(half, { scale: 0.85, rotation: [0, 0, 40] }),
+    transformPart(half, { scale: 0.8, rotation: [0, 0, 40], position: [0.4, -0.6, -0.6] }),
     { tilt: 48 },
   );
 }

@@ -30,8 +30,9 @@ function formatFlesh(texture, radius, pulpColor) {
   const normal = `${formatBumpMap(texture, 1.6)} ${placement}`;
   if (!pulpColor) return formatMaterial({ pigment: image, finish: 'moist', normal });
   const stops = [
-    [0.3, scaleColor(pulpColor, 0.6)],
-    [0.62, mixColors(pulpColor, PITH_COLOR, 0.06)],
+    [0.25, scaleColor(pulpColor, 0.85)],
+    [0.48, pulpColor],
+    [0.62, mixColors(scaleColor(pulpColor, 1.25), PITH_COLOR, 0.03)],
     [0.86, PITH_COLOR],
   ];
   const pigment = `pigment_pattern{spherical scale ${radius}}

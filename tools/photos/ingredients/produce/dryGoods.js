@@ -141,7 +141,6 @@ function createAlmond(color) {
   return createOvoid(
     [0.6, 0.36, 1.1],
     formatVariedMaterial(color, [0.06, 0.06, 0.9], {
-      finish: 'matte',
       normal: formatBumps(0.6, [0.06, 0.06, 0.8]),
     }),
     { displacePoint, resolution: 18 },
@@ -227,7 +226,7 @@ export const DRY_GOODS_MODELS = {
   cardamom: defineBowlModel(createPod, { color: '#9cac5c', count: 76 }),
   cloves: defineBowlModel(createClove, { color: '#582c18', count: 130, maxTilt: 25 }),
   'coffee-beans': defineBowlModel(createCoffeeBean, { color: '#583420', count: 84 }),
-  almonds: defineBowlModel(createAlmond, { color: '#b46e34', count: 46 }),
+  almonds: defineBowlModel(createAlmond, { color: '#b46e34', count: 36 }),
   pecans: defineBowlModel(createPecan, { color: '#8e4a22', count: 32 }),
   pistachios: defineBowlModel(createPistachio, { color: '#8cac3c', accent: '#4c6c48', count: 46 }),
 };

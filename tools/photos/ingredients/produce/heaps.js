@@ -53,7 +53,7 @@ function simplifyOutline(part) {
 /** Covers a mound of `baseColor` with `count` copies of a piece that lies flat. */
 export function createHeap(piece, { count, baseColor, maxTilt = 26, random }) {
   const pieceRadius = Math.max(...getBounds(piece.points).max);
-  const reach = 1 - (0.45 * pieceRadius) / HEAP_RADIUS;
+  const reach = 1 - (0.52 * pieceRadius) / HEAP_RADIUS;
   const pieces = repeatPart(simplifyOutline(piece), (copy) =>
     createRange(count).map((index) => {
       const [x, y, z] = getHeapPoint(
@@ -70,15 +70,12 @@ export function createHeap(piece, { count, baseColor, maxTilt = 26, random }) {
       };
       return transformPart(transformPart(copy, tilted), {
         rotation: [z * SLOPE_PER_CENTIMETER, 0, -x * SLOPE_PER_CENTIMETER],
-        position: [x, y + (random() * 3) / Math.sqrt(count), z],
+        position: [x, y + 0.2 * pieceRadius + (random() * 3) / Math.sqrt(count), z],
       });
     }),
   );
   const mound = createMound(`pigment{${formatColor(baseColor)}} finish{diffuse .6 emission .5}`);
-  return groupParts([
-    transformPart(mound, { scale: reach, position: [0, -0.2 * pieceRadius, 0] }),
-    pieces,
-  ]);
+  return groupParts([transformPart(mound, { scale: reach }), pieces]);
 }
 
 /** Puts `contents`, which stand on y = 0, in a glazed bowl. */

@@ -1,4 +1,5 @@
 import { BERRY_MODELS } from './berries.js';
+import { CHILE_MODELS } from './chiles.js';
 import { CITRUS_MODELS } from './citrus.js';
 import { CUP_MODELS } from './cups.js';
 import { DRY_GOODS_MODELS } from './dryGoods.js';
@@ -6,7 +7,10 @@ import { FLOWER_MODELS } from './flowers.js';
 import { HERB_MODELS } from './herbs.js';
 import { ORCHARD_FRUIT_MODELS } from './orchardFruit.js';
 import { PANTRY_MODELS } from './pantry.js';
+import { PINEAPPLE_MODELS } from './pineapple.js';
+import { ROOT_MODELS } from './roots.js';
 import { SPICE_MODELS } from './spices.js';
+import { STALK_MODELS } from './stalks.js';
 import { TROPICAL_FRUIT_MODELS } from './tropicalFruit.js';
 import { VEGETABLE_MODELS } from './vegetables.js';
 
@@ -16,6 +20,7 @@ import { VEGETABLE_MODELS } from './vegetables.js';
  */
 export const PRODUCE_MODELS = {
   ...BERRY_MODELS,
+  ...CHILE_MODELS,
   ...CITRUS_MODELS,
   ...CUP_MODELS,
   ...DRY_GOODS_MODELS,
@@ -23,7 +28,10 @@ export const PRODUCE_MODELS = {
   ...HERB_MODELS,
   ...ORCHARD_FRUIT_MODELS,
   ...PANTRY_MODELS,
+  ...PINEAPPLE_MODELS,
+  ...ROOT_MODELS,
   ...SPICE_MODELS,
+  ...STALK_MODELS,
   ...TROPICAL_FRUIT_MODELS,
   ...VEGETABLE_MODELS,
 };
