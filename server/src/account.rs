@@ -26,10 +26,7 @@ async fn delete_account(
     State(state): State<SharedState>,
     session: Session,
 ) -> ApiResult<StatusCode> {
-    state
-        .database
-        .run(async |connection| delete_user(connection, session.user_id).await)
-        .await?;
+    state.database.run(async |connection| delete_user(connection, session.user_id).await).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

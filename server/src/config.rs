@@ -52,14 +52,16 @@ pub struct Config {
     /// When to purge expired rows: a six-field cron expression, seconds first, in UTC
     #[arg(long, env, default_value = "0 17 * * * *")]
     pub purge_schedule: String,
+
+    /// Log filter, in the syntax of tracing-subscriber's EnvFilter
+    #[arg(long, env, default_value = "info,sqlx=warn,tokio_cron_scheduler=warn")]
+    pub rust_log: String,
 }
 
 fn parse_origin(value: &str) -> anyhow::Result<HeaderValue> {
     let origin = value.trim();
     anyhow::ensure!(
-        origin
-            .split_once("://")
-            .is_some_and(|(_, host)| !host.contains('/')),
+        origin.split_once("://").is_some_and(|(_, host)| !host.contains('/')),
         "expected an origin without a path, such as https://app.example.com"
     );
     Ok(origin.parse()?)

@@ -1,12 +1,12 @@
-use std::io;
 use std::time::Duration;
 
 use anyhow::Context;
+use scopeguard::ScopeGuard;
 use sqlx::postgres::PgPoolOptions;
-use sqlx::{Connection, PgConnection, PgPool};
+use sqlx::{Connection, Executor, PgConnection, PgPool};
 
 pub const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(2);
-pub const OPERATION_TIMEOUT: Duration = Duration::from_secs(10);
+pub const OPERATION_TIMEOUT: Duration = Duration::from_secs(5);
 const MAX_IDLE_WITHOUT_PING: Duration = Duration::from_secs(1);
 
 pub struct Database {
@@ -19,6 +19,13 @@ impl Database {
         let pool = PgPoolOptions::new()
             .max_connections(pool_size)
             .acquire_timeout(ACQUIRE_TIMEOUT)
+            // If this host is lost during a push, PostgreSQL must release the lock on the user.
+            .after_connect(|connection, _| {
+                Box::pin(async move {
+                    connection.execute("SET idle_in_transaction_session_timeout = '15s'").await?;
+                    Ok(())
+                })
+            })
             // A ping on every acquire costs a busy server a round trip per operation.
             .test_before_acquire(false)
             .before_acquire(|connection, metadata| {
@@ -32,10 +39,7 @@ impl Database {
             .connect(url)
             .await
             .context("cannot connect to DATABASE_URL")?;
-        sqlx::migrate!()
-            .run(&pool)
-            .await
-            .context("cannot migrate the database")?;
+        sqlx::migrate!().run(&pool).await.context("cannot migrate the database")?;
         Ok(Self { pool })
     }
 
@@ -48,15 +52,15 @@ impl Database {
         &self,
         operation: impl AsyncFnOnce(&mut PgConnection) -> Result<T, E>,
     ) -> Result<T, E> {
-        let mut connection = self.pool.acquire().await?;
-        match tokio::time::timeout(OPERATION_TIMEOUT, operation(&mut connection)).await {
-            Ok(result) => result,
-            Err(elapsed) => {
-                // Released normally, the connection would occupy the pool until TCP times out.
-                drop(connection.detach());
-                Err(sqlx::Error::from(io::Error::from(elapsed)).into())
-            }
-        }
+        // After a timeout or a cancelled request, discard the connection. The pool would wait for
+        // the interrupted query without a timeout, and so fill up with connections to a lost host.
+        let mut connection =
+            scopeguard::guard(self.pool.acquire().await?, |connection| drop(connection.detach()));
+        let result = tokio::time::timeout(OPERATION_TIMEOUT, operation(&mut connection))
+            .await
+            .map_err(|elapsed| sqlx::Error::Io(elapsed.into()))?;
+        ScopeGuard::into_inner(connection);
+        result
     }
 }
 
@@ -71,11 +75,9 @@ pub fn is_outage(error: &sqlx::Error) -> bool {
         | sqlx::Error::Protocol(_)
         | sqlx::Error::PoolTimedOut
         | sqlx::Error::PoolClosed => true,
-        sqlx::Error::Database(error) => error.code().is_some_and(|code| {
-            SQLSTATE_PREFIXES
-                .iter()
-                .any(|prefix| code.starts_with(prefix))
-        }),
+        sqlx::Error::Database(error) => error
+            .code()
+            .is_some_and(|code| SQLSTATE_PREFIXES.iter().any(|prefix| code.starts_with(prefix))),
         _ => false,
     }
 }

@@ -83,10 +83,9 @@ impl ApiError {
             Self::TooManyRows => (StatusCode::PAYLOAD_TOO_LARGE, ErrorCode::TooManyRows),
             Self::AccountFull => (StatusCode::CONFLICT, ErrorCode::AccountFull),
             Self::RateLimited { .. } => (StatusCode::TOO_MANY_REQUESTS, ErrorCode::RateLimited),
-            Self::MailUnavailable(_) | Self::DatabaseUnavailable(_) => (
-                StatusCode::SERVICE_UNAVAILABLE,
-                ErrorCode::ServiceUnavailable,
-            ),
+            Self::MailUnavailable(_) | Self::DatabaseUnavailable(_) => {
+                (StatusCode::SERVICE_UNAVAILABLE, ErrorCode::ServiceUnavailable)
+            }
             Self::Internal(_) => (StatusCode::INTERNAL_SERVER_ERROR, ErrorCode::InternalError),
         }
     }
@@ -99,9 +98,9 @@ impl IntoResponse for ApiError {
             tracing::error!(%error, "request failed");
         }
         let headers = match self {
-            Self::RateLimited {
-                retry_after_seconds,
-            } => Some([(header::RETRY_AFTER, HeaderValue::from(retry_after_seconds))]),
+            Self::RateLimited { retry_after_seconds } => {
+                Some([(header::RETRY_AFTER, HeaderValue::from(retry_after_seconds))])
+            }
             Self::Unauthorized => {
                 Some([(header::WWW_AUTHENTICATE, HeaderValue::from_static("Bearer"))])
             }

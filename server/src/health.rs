@@ -30,9 +30,6 @@ struct HealthResponse {
     )
 )]
 async fn get_health(State(state): State<SharedState>) -> ApiResult<Json<HealthResponse>> {
-    state
-        .database
-        .run(async |connection| connection.ping().await)
-        .await?;
+    state.database.run(async |connection| connection.ping().await).await?;
     Ok(Json(HealthResponse { status: "ok" }))
 }

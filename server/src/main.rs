@@ -3,13 +3,11 @@ use clap::Parser;
 use second_pour_server::{Config, Server};
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
-use tracing::level_filters::LevelFilter;
-use tracing_subscriber::EnvFilter;
 
 #[tokio::main]
 async fn main() -> anyhow::Result<()> {
     let config = Config::parse();
-    init_logging();
+    init_logging(&config.rust_log);
 
     let server = Server::new(&config).await?;
     let listener = TcpListener::bind(config.bind_address)
@@ -18,10 +16,7 @@ async fn main() -> anyhow::Result<()> {
     server.serve(listener, listen_for_shutdown_signal()?).await
 }
 
-fn init_logging() {
-    let filter = EnvFilter::builder()
-        .with_default_directive(LevelFilter::INFO.into())
-        .from_env_lossy();
+fn init_logging(filter: &str) {
     tracing_subscriber::fmt()
         .json()
         .flatten_event(true)

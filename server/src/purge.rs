@@ -100,9 +100,7 @@ async fn purge_tombstones(pool: &PgPool, user_id: Uuid, cutoff: DateTime<Utc>) -
 }
 
 async fn purge_sign_in_state(pool: &PgPool) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM sessions WHERE expires_at < now()")
-        .execute(pool)
-        .await?;
+    sqlx::query!("DELETE FROM sessions WHERE expires_at < now()").execute(pool).await?;
     sqlx::query!("DELETE FROM rate_limit_counters WHERE window_ends_at < now()")
         .execute(pool)
         .await?;

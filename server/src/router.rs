@@ -56,14 +56,9 @@ fn build_routes() -> OpenApiRouter<SharedState> {
         .description(Some(env!("CARGO_PKG_DESCRIPTION")))
         .version(env!("CARGO_PKG_VERSION"));
     let components = ComponentsBuilder::new()
-        .security_scheme(
-            "bearer",
-            SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)),
-        )
+        .security_scheme("bearer", SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)))
         .build();
-    let document = OpenApiBuilder::new()
-        .info(info)
-        .components(Some(components));
+    let document = OpenApiBuilder::new().info(info).components(Some(components));
 
     OpenApiRouter::with_openapi(document.build())
         .merge(account::build_routes())

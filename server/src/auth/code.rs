@@ -12,16 +12,10 @@ use crate::error::{ApiError, ApiResult};
 pub const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
 const RESEND_INTERVAL: TimeDelta = TimeDelta::seconds(60);
 const MAX_ATTEMPT_COUNT: i32 = 5;
-const CODES_PER_EMAIL: RateLimit = RateLimit {
-    name: "codes_per_email",
-    max_hit_count: 5,
-    window: TimeDelta::hours(1),
-};
-const FAILURES_PER_EMAIL: RateLimit = RateLimit {
-    name: "failures_per_email",
-    max_hit_count: 20,
-    window: TimeDelta::days(1),
-};
+const CODES_PER_EMAIL: RateLimit =
+    RateLimit { name: "codes_per_email", max_hit_count: 5, window: TimeDelta::hours(1) };
+const FAILURES_PER_EMAIL: RateLimit =
+    RateLimit { name: "failures_per_email", max_hit_count: 20, window: TimeDelta::days(1) };
 
 struct StoredCode {
     hmac: Vec<u8>,
@@ -37,9 +31,7 @@ pub async fn issue_code(
 ) -> ApiResult<String> {
     let subject_hmac = keys.hash_rate_limit_subject(email.as_str());
     let mut transaction = connection.begin().await?;
-    CODES_PER_EMAIL
-        .record_hit(&mut transaction, &subject_hmac)
-        .await?;
+    CODES_PER_EMAIL.record_hit(&mut transaction, &subject_hmac).await?;
     if let Some(previous) = lock_code(&mut transaction, email).await?
         && previous.age < RESEND_INTERVAL
     {
@@ -80,9 +72,7 @@ pub async fn consume_code(
     let subject_hmac = keys.hash_rate_limit_subject(email.as_str());
     let mut transaction = connection.begin().await?;
     // Counting the attempt before the comparison keeps concurrent attempts within the limit.
-    FAILURES_PER_EMAIL
-        .record_hit(&mut transaction, &subject_hmac)
-        .await?;
+    FAILURES_PER_EMAIL.record_hit(&mut transaction, &subject_hmac).await?;
 
     let result = match lock_code(&mut transaction, email).await? {
         None => Err(ApiError::CodeIncorrect),
@@ -91,9 +81,7 @@ pub async fn consume_code(
         }
         Some(stored) if keys.verify_code(email, code, &stored.hmac) => {
             delete_code(&mut transaction, email).await?;
-            FAILURES_PER_EMAIL
-                .revert_hit(&mut transaction, &subject_hmac)
-                .await?;
+            FAILURES_PER_EMAIL.revert_hit(&mut transaction, &subject_hmac).await?;
             Ok(())
         }
         Some(_) => {

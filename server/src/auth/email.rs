@@ -30,9 +30,6 @@ impl FromStr for Email {
         if normalized.len() > MAX_EMAIL_BYTES || normalized.contains('"') {
             return Err(ApiError::InvalidEmail);
         }
-        normalized
-            .parse()
-            .map(Self)
-            .map_err(|_| ApiError::InvalidEmail)
+        normalized.parse().map(Self).map_err(|_| ApiError::InvalidEmail)
     }
 }

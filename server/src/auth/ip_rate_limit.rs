@@ -22,10 +22,7 @@ impl IpRateLimit {
             max_hit_count: requests_per_hour,
             window: TimeDelta::hours(1),
         };
-        Self {
-            limit,
-            trusted_proxy_count,
-        }
+        Self { limit, trusted_proxy_count }
     }
 
     /// Returns the address that the outermost trusted proxy appended to `X-Forwarded-For`. Entries

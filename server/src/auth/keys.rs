@@ -48,24 +48,15 @@ impl Keys {
         expires_at: DateTime<Utc>,
     ) -> anyhow::Result<String> {
         let header = Header::new(TOKEN_ALGORITHM);
-        let claims = Claims {
-            sub: session.user_id,
-            sid: session.id,
-            exp: expires_at.timestamp(),
-        };
+        let claims = Claims { sub: session.user_id, sid: session.id, exp: expires_at.timestamp() };
         Ok(jsonwebtoken::encode(&header, &claims, &self.encoding_key)?)
     }
 
     /// Returns the session that an authentic, unexpired `token` names. It may have been revoked.
     pub(super) fn decode_token(&self, token: &str) -> Option<Session> {
         let Claims { sub, sid, .. } =
-            jsonwebtoken::decode(token, &self.decoding_key, &self.validation)
-                .ok()?
-                .claims;
-        Some(Session {
-            id: sid,
-            user_id: sub,
-        })
+            jsonwebtoken::decode(token, &self.decoding_key, &self.validation).ok()?.claims;
+        Some(Session { id: sid, user_id: sub })
     }
 
     pub(super) fn hash_code(&self, email: &Email, code: &str) -> Vec<u8> {
@@ -86,8 +77,6 @@ impl Keys {
 
     /// NUL terminates each part, so that no input here is also the signed part of a token.
     fn compute_hmac(&self, parts: &[&str]) -> Hmac<Sha256> {
-        parts.iter().fold(self.hmac.clone(), |hmac, part| {
-            hmac.chain_update(part).chain_update([0])
-        })
+        parts.iter().fold(self.hmac.clone(), |hmac, part| hmac.chain_update(part).chain_update([0]))
     }
 }

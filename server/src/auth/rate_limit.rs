@@ -61,7 +61,5 @@ impl RateLimit {
 
 /// Rounds `remaining_time` up, so that a client that obeys `Retry-After` is not refused again.
 pub fn build_rate_limit_error(remaining_time: TimeDelta) -> ApiError {
-    ApiError::RateLimited {
-        retry_after_seconds: remaining_time.as_seconds_f64().ceil() as i64,
-    }
+    ApiError::RateLimited { retry_after_seconds: remaining_time.as_seconds_f64().ceil() as i64 }
 }

@@ -142,10 +142,7 @@ async fn refresh_token(
     session: Session,
 ) -> ApiResult<Json<RefreshResponse>> {
     let expires_at = Utc::now() + TOKEN_LIFETIME;
-    state
-        .database
-        .run(async |connection| session.extend(connection, expires_at).await)
-        .await?;
+    state.database.run(async |connection| session.extend(connection, expires_at).await).await?;
     let token = state.keys.encode_token(session, expires_at)?;
     Ok(Json(RefreshResponse { token }))
 }
@@ -159,9 +156,6 @@ async fn refresh_token(
     responses((status = 204, description = "Signed out"), SessionErrors)
 )]
 async fn sign_out(State(state): State<SharedState>, session: Session) -> ApiResult<StatusCode> {
-    state
-        .database
-        .run(async |connection| session.revoke(connection).await)
-        .await?;
+    state.database.run(async |connection| session.revoke(connection).await).await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -60,13 +60,9 @@ impl Session {
         connection: &mut PgConnection,
         expires_at: DateTime<Utc>,
     ) -> sqlx::Result<()> {
-        sqlx::query!(
-            "UPDATE sessions SET expires_at = $2 WHERE id = $1",
-            self.id,
-            expires_at
-        )
-        .execute(connection)
-        .await?;
+        sqlx::query!("UPDATE sessions SET expires_at = $2 WHERE id = $1", self.id, expires_at)
+            .execute(connection)
+            .await?;
         Ok(())
     }
 
@@ -74,10 +70,7 @@ impl Session {
         sqlx::query!("DELETE FROM sessions WHERE id = $1", self.id)
             .execute(&mut *connection)
             .await?;
-        let event = Event::SessionRevoked {
-            user_id: self.user_id,
-            session_id: self.id,
-        };
+        let event = Event::SessionRevoked { user_id: self.user_id, session_id: self.id };
         publish_event(connection, event).await
     }
 
@@ -104,9 +97,6 @@ impl FromRequestParts<SharedState> for Session {
             .and_then(|authorization| state.keys.decode_token(authorization.token()))
             .ok_or(ApiError::Unauthorized)?;
         tracing::Span::current().record("user_id", tracing::field::display(session.user_id));
-        state
-            .database
-            .run(async |connection| session.require_active(connection).await)
-            .await
+        state.database.run(async |connection| session.require_active(connection).await).await
     }
 }

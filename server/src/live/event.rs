@@ -18,8 +18,6 @@ pub enum Event {
 /// flushes, which serializes all writers.
 pub async fn publish_event(connection: &mut PgConnection, event: Event) -> sqlx::Result<()> {
     let payload = serde_json::json!(event).to_string();
-    sqlx::query!("SELECT pg_notify($1, $2)", CHANNEL, payload)
-        .execute(connection)
-        .await?;
+    sqlx::query!("SELECT pg_notify($1, $2)", CHANNEL, payload).execute(connection).await?;
     Ok(())
 }

@@ -29,11 +29,7 @@ impl EventListener {
         let connect_options = PgConnectOptions::clone(&database.pool().connect_options())
             .application_name("second-pour-listener");
         let listener = open_listener(&connect_options).await?;
-        Ok(Self {
-            listener,
-            connect_options,
-            sockets,
-        })
+        Ok(Self { listener, connect_options, sockets })
     }
 
     /// Forwards events to the sockets, reconnecting as often as needed, until it is dropped.
@@ -70,10 +66,8 @@ impl EventListener {
     /// The query runs on the LISTEN connection, so it also detects that connection's silent loss.
     async fn close_inactive_sessions(&mut self) -> sqlx::Result<()> {
         let sessions = self.sockets.list_sessions();
-        let (session_ids, user_ids): (Vec<Uuid>, Vec<Uuid>) = sessions
-            .iter()
-            .map(|session| (session.id, session.user_id))
-            .unzip();
+        let (session_ids, user_ids): (Vec<Uuid>, Vec<Uuid>) =
+            sessions.iter().map(|session| (session.id, session.user_id)).unzip();
         let inactive_sessions = sqlx::query!(
             r#"SELECT id AS "id!", user_id AS "user_id!"
                FROM unnest($1::uuid[], $2::uuid[]) AS connected (id, user_id)

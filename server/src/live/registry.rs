@@ -35,20 +35,10 @@ pub enum Signal {
 
 impl SocketRegistry {
     pub(super) fn subscribe(self: &Arc<Self>, session: Session) -> Subscription {
-        let subscriber = Arc::new(Subscriber {
-            session,
-            rows_changed: Notify::new(),
-            revoked: Notify::new(),
-        });
-        self.lock_subscribers()
-            .entry(session.user_id)
-            .or_default()
-            .push(subscriber.clone());
-        Subscription {
-            registry: self.clone(),
-            subscriber,
-            _open_socket: self.open_sockets.token(),
-        }
+        let subscriber =
+            Arc::new(Subscriber { session, rows_changed: Notify::new(), revoked: Notify::new() });
+        self.lock_subscribers().entry(session.user_id).or_default().push(subscriber.clone());
+        Subscription { registry: self.clone(), subscriber, _open_socket: self.open_sockets.token() }
     }
 
     pub(super) fn dispatch_event(&self, event: Event) {
@@ -57,10 +47,7 @@ impl SocketRegistry {
         match event {
             Event::RowsChanged { user_id } => find_subscribers(user_id)
                 .for_each(|subscriber| subscriber.rows_changed.notify_one()),
-            Event::SessionRevoked {
-                user_id,
-                session_id,
-            } => find_subscribers(user_id)
+            Event::SessionRevoked { user_id, session_id } => find_subscribers(user_id)
                 .filter(|subscriber| subscriber.session.id == session_id)
                 .for_each(|subscriber| subscriber.revoked.notify_one()),
             Event::AccountDeleted { user_id } => {
@@ -77,11 +64,7 @@ impl SocketRegistry {
     }
 
     pub(super) fn list_sessions(&self) -> Vec<Session> {
-        self.lock_subscribers()
-            .values()
-            .flatten()
-            .map(|subscriber| subscriber.session)
-            .collect()
+        self.lock_subscribers().values().flatten().map(|subscriber| subscriber.session).collect()
     }
 
     /// Signals every socket to close, and waits until each has.
@@ -92,9 +75,7 @@ impl SocketRegistry {
     }
 
     fn lock_subscribers(&self) -> MutexGuard<'_, SubscribersByUser> {
-        self.subscribers
-            .lock()
-            .unwrap_or_else(PoisonError::into_inner)
+        self.subscribers.lock().unwrap_or_else(PoisonError::into_inner)
     }
 }
 

@@ -90,8 +90,5 @@ async fn serve_socket(mut socket: WebSocket, subscription: Subscription) -> anyh
 }
 
 fn build_close_message(code: CloseCode, reason: &str) -> Message {
-    Message::Close(Some(CloseFrame {
-        code,
-        reason: reason.into(),
-    }))
+    Message::Close(Some(CloseFrame { code, reason: reason.into() }))
 }

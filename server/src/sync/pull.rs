@@ -70,9 +70,8 @@ async fn read_changes(
     user_id: Uuid,
     since: Option<Timestamp>,
 ) -> ApiResult<PullResponse> {
-    let mut snapshot = connection
-        .begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
-        .await?;
+    let mut snapshot =
+        connection.begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY").await?;
     let user = sqlx::query!(
         r#"SELECT last_changed_at, purged_through, now() AS "now!" FROM users WHERE id = $1"#,
         user_id,

@@ -57,10 +57,7 @@ pub async fn push_rows(
             .run(async |connection| store_rows(connection, session.user_id, rows).await)
             .await?;
     }
-    Ok(Json(PushResponse {
-        server_time: Utc::now().into(),
-        rejected_rows,
-    }))
+    Ok(Json(PushResponse { server_time: Utc::now().into(), rejected_rows }))
 }
 
 async fn store_rows(
@@ -123,10 +120,8 @@ impl<'c> PushTransaction<'c> {
             Row::Stored::fetch_by_keys(&mut self.transaction, self.user_id, &keys).await?;
         let stored_row_count = stored_rows.len();
 
-        let mut rows_by_key: HashMap<_, _> = stored_rows
-            .into_iter()
-            .map(|row| (row.key(), row))
-            .collect();
+        let mut rows_by_key: HashMap<_, _> =
+            stored_rows.into_iter().map(|row| (row.key(), row)).collect();
         for (key, mut pushed_row) in keys.into_iter().zip(pushed_rows) {
             pushed_row.clamp_times(self.now);
             let merged_row = pushed_row.merge(rows_by_key.remove(&key));

@@ -4,6 +4,7 @@
 use std::fmt;
 
 use garde::Validate;
+use heck::AsLowerCamelCase;
 use serde::de::{DeserializeOwned, IgnoredAny, SeqAccess, Visitor};
 use serde::{Deserialize, Deserializer, Serialize};
 use serde_json::value::RawValue;
@@ -113,7 +114,7 @@ impl RowParser {
                 Err(error) => self.rejected_rows.push(RejectedRow {
                     table,
                     id: parse_id(&raw_row),
-                    message: error.to_string().trim_end().to_owned(),
+                    message: error.to_string(),
                 }),
             }
         }
@@ -126,7 +127,13 @@ where
     Row: DeserializeOwned + Validate<Context = ()>,
 {
     let row: Row = serde_path_to_error::deserialize(raw_row)?;
-    row.validate()?;
+    if let Err(report) = row.validate() {
+        let messages: Vec<_> = report
+            .iter()
+            .map(|(field, error)| format!("{}: {error}", AsLowerCamelCase(field.to_string())))
+            .collect();
+        anyhow::bail!(messages.join("; "));
+    }
     Ok(row)
 }
 
