@@ -12,6 +12,7 @@ const preferencesSchema = z.object({
   recentRecipeIds: z.array(z.string()).catch([]),
   seenRelease: z.int().catch(0),
   isPhotoModeChosenHere: z.boolean().catch(false),
+  isPhotoDownloadPaused: z.boolean().catch(false),
   lastUpdateCheckAt: z.number().nullable().catch(null),
 });
 
