@@ -10,7 +10,7 @@ export const UNREADABLE_PHOTO_MESSAGE =
 const MAX_PHOTO_PIXELS = 1200;
 const PHOTO_QUALITY = 82;
 const THUMBNAIL_PIXELS = 224;
-const THUMBNAIL_QUALITY = 78;
+const THUMBNAIL_QUALITY = 84;
 const JPEG_END_MARKER = Buffer.from([0xff, 0xd9]);
 
 // sharp's default, failOn 'warning', rejects the harmless irregularities of many phone cameras.

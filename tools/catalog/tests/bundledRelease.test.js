@@ -102,10 +102,13 @@ describe('ingredients', () => {
       .map(({ garnish }) => garnish)
       .join('\n')
       .toLowerCase();
+    // A garnish is free text: "grated chocolate" uses "Dark chocolate".
+    const garnishWords = new Set(garnishText.split(/[\s,]+/));
+    const isGarnish = (name) => garnishWords.has(name.toLowerCase().split(' ').at(-1));
     const isUsed = ({ id, name, aliases, parentId }) =>
       drinkIngredientIds.has(id) ||
       houseIngredientIds.has(id) ||
-      [name, ...aliases].some((text) => garnishText.includes(text.toLowerCase())) ||
+      [name, ...aliases].some(isGarnish) ||
       (parentId !== null && isUsed(findRow(ingredients, parentId)));
     assertEveryRow(ingredients, isUsed);
   });
