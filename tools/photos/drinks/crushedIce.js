@@ -14,12 +14,12 @@ const PIECE_SPACING = 1.08;
 const PIECE_INSET = 0.58;
 const MOUND_PIECES_PER_SQUARE_CM = 2.6;
 const GOLDEN_ANGLE = 137.508;
-const DRY_ICE_COLOR = [0.9, 0.92, 0.92];
+const DRY_ICE_COLOR = [0.76, 0.79, 0.8];
 
 const PIECE_DECLARATION = `#declare IcePiece=object{${createIceMesh({ size: 1, seed: 3, resolution: 4 })}
   texture{
     pigment{uv_mapping boxed turbulence .2
-      color_map{[0 rgbt <1,1,1,.62>][.35 rgbt <1,1,1,.9>][.7 rgbt <1,1,1,.97>]}
+      color_map{[0 rgbt <1,1,1,.7>][.35 rgbt <1,1,1,.94>][.7 rgbt <1,1,1,.99>]}
       scale .5 translate <.5,.5,0>}
     finish{diffuse 0 emission 1}}
   interior_texture{BackFace} interior{ior 1.24} no_shadow}`;
@@ -42,7 +42,10 @@ function createCore(serving) {
   });
   const getColor = (height) => {
     const drinkColor = blendLayers(serving, height, (layer) => layer.color);
-    return lerp(drinkColor, DRY_ICE_COLOR, 0.92 * smoothstep(level - 0.2, level + 1.9, height));
+    const dryness = 0.9 * smoothstep(level - 0.2, level + 2.2, height);
+    return drinkColor.map(
+      (channel, index) => channel ** (1 - dryness) * DRY_ICE_COLOR[index] ** dryness,
+    );
   };
   const formatShade = (brightness) =>
     formatVerticalGradient(bottom, vessel.rimHeight + moundHeight, (height) =>

@@ -2,8 +2,11 @@ import { createLiquidObject, formatLightFalloff, getMediaCoefficients } from '..
 import { createRange, lerp, smoothstep } from '../studio/math.js';
 import { formatColor, formatNumber } from '../studio/pov.js';
 
-const FLOAT_THICKNESS_RATIO = 0.2;
-const SINK_THICKNESS_RATIO = 0.5;
+/** Where a layer starts to show and where it is pure, as fractions of the drink's height. */
+const BLEEDING_TRANSITIONS = { sink: [0.55, 0], float: [0.6, 0.88] };
+/** A drink with both a sink and a float is poured in three distinct bands. */
+const STACKED_TRANSITIONS = { sink: [0.52, 0.46], float: [0.72, 0.78] };
+const MIN_LAYERED_SAMPLE_COUNT = 5;
 const GRADIENT_STEP_COUNT = 32;
 /** Keeps the meniscus and the wall overlap inside one period of the gradient. */
 const GRADIENT_MARGIN = 0.3;
@@ -27,16 +30,11 @@ function getLayerAppearance({ color, cloudiness }, { vessel, ice }) {
 /** Blends a property of the sink, the body and the float at a height. */
 export function blendLayers({ vessel, level, body, float, sink }, height, getValue) {
   const fraction = (height - vessel.bottomHeight) / (level - vessel.bottomHeight);
+  const transitions = float && sink ? STACKED_TRANSITIONS : BLEEDING_TRANSITIONS;
+  const getWeight = ([start, end]) => smoothstep(start, end, fraction) ** 2;
   let value = getValue(body);
-  if (sink) value = lerp(value, getValue(sink), smoothstep(SINK_THICKNESS_RATIO, 0, fraction) ** 2);
-  if (float) {
-    const weight = smoothstep(
-      1 - 1.7 * FLOAT_THICKNESS_RATIO,
-      1 - 0.5 * FLOAT_THICKNESS_RATIO,
-      fraction,
-    );
-    value = lerp(value, getValue(float), weight ** 2);
-  }
+  if (sink) value = lerp(value, getValue(sink), getWeight(transitions.sink));
+  if (float) value = lerp(value, getValue(float), getWeight(transitions.float));
   return value;
 }
 
@@ -52,7 +50,7 @@ export function formatVerticalGradient(minHeight, maxHeight, getColor) {
 }
 
 function formatLayeredMedia(serving) {
-  const { vessel, level } = serving;
+  const { vessel, level, body } = serving;
   const formatDensity = (coefficient) =>
     `density{${formatVerticalGradient(vessel.bottomHeight, level, (height) =>
       blendLayers(
@@ -61,7 +59,8 @@ function formatLayeredMedia(serving) {
         (layer) => getMediaCoefficients(getLayerAppearance(layer, serving))[coefficient],
       ),
     )}}`;
-  const sampling = 'method 3 intervals 1 samples 5 aa_level 1';
+  const sampleCount = Math.max(MIN_LAYERED_SAMPLE_COUNT, getMediaCoefficients(body).sampleCount);
+  const sampling = `method 3 intervals 1 samples ${sampleCount} aa_level 1`;
   return `media{${sampling} absorption rgb 1 ${formatDensity('absorption')}}
     media{${sampling} emission rgb 1 ${formatDensity('emission')} ${formatLightFalloff(vessel.inner, level)}}`;
 }

@@ -57,7 +57,10 @@ export function buildDrinkSubject(drink) {
     ...createGarnishParts(serving),
   ]);
   const showsTop = vessel.material !== 'glass' || hasSurfaceGarnish(drink.garnishes);
-  const elevation = showsTop ? TOP_VIEW_ELEVATION : SIDE_VIEW_ELEVATION;
+  const elevation = Math.min(
+    showsTop ? TOP_VIEW_ELEVATION : SIDE_VIEW_ELEVATION,
+    vessel.maxElevation ?? Infinity,
+  );
   const { sceneText, detailText, textures } = mergeParts([vesselPart, contents]);
   return {
     sceneText,

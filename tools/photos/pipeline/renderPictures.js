@@ -1,3 +1,4 @@
+import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import pMap from 'p-map';
 import { hashContent } from '../studio/hash.js';
@@ -11,8 +12,19 @@ function hashScene({ mainPassText, shadowPassText, footprints }, size) {
   return hashContent(content.replace(/\s+/g, ' '));
 }
 
+/** The catalog also accepts a photograph such as `Negroni.PNG` in place of `negroni.jpg`. */
+async function hasAlternativeFile(picturePath) {
+  const { dir: directory, name, base } = path.parse(picturePath);
+  const fileNames = await readdir(directory);
+  return fileNames.some(
+    (fileName) =>
+      fileName !== base && path.parse(fileName).name.toLowerCase() === name.toLowerCase(),
+  );
+}
+
 /** A file whose hash the manifest does not hold is an editor's photograph. */
 async function getFileOrigin(picturePath, entry) {
+  if (await hasAlternativeFile(picturePath)) return 'editor';
   const content = await readOptionalFile(picturePath);
   if (!content) return 'missing';
   return hashContent(content) === entry?.fileHash ? 'renderer' : 'editor';
@@ -42,6 +54,7 @@ async function updatePicture(subject, { manifest, pictureDirectory, size, render
  */
 export async function renderPictures({ subjects, manifestPath, jobCount, onProgress, ...options }) {
   const manifest = await openManifest(manifestPath);
+  await mkdir(options.pictureDirectory, { recursive: true });
   let completedCount = 0;
   const processSubject = async (subject) => {
     const result = await updatePicture(subject, { manifest, ...options }).then(

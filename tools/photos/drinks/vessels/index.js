@@ -1,5 +1,6 @@
 import { createGlassObject } from '../../studio/glass.js';
 import { roundProfile } from '../../studio/lathe.js';
+import { memoizeByKey } from '../../studio/memoize.js';
 import { formatNumber } from '../../studio/pov.js';
 import { createHandleMesh } from './handle.js';
 import { createMetalCup } from './metalCup.js';
@@ -19,6 +20,7 @@ export function getVessel(glassName) {
   const profile = VESSEL_PROFILES[glassName];
   const [rimRadius, rimHeight] = profile.outer.at(-1);
   return {
+    name: glassName,
     material: 'glass',
     ...profile,
     outer: roundProfile(profile.outer),
@@ -49,8 +51,11 @@ function createGlass(vessel) {
   };
 }
 
+/** A glass is the largest mesh of a scene and is the same for every drink. */
+const getGlass = memoizeByKey((glassName) => createGlass(getVessel(glassName)));
+
 const BUILDERS_BY_MATERIAL = {
-  glass: createGlass,
+  glass: ({ name }) => getGlass(name),
   ceramic: createTikiMug,
   silver: createMetalCup,
   copper: createMetalCup,

@@ -21,8 +21,9 @@ function defineTumbler({ baseRadius, rimRadius, height, headroom }) {
 }
 
 /** `outerBowl` continues the stem, which ends at `stemHeight`. */
-function defineStemware({ baseRadius, stemHeight, stemRadius = 0.27, outerBowl, inner, headroom }) {
+function defineStemware({ baseRadius, stemHeight, stemRadius = 0.27, outerBowl, ...properties }) {
   return {
+    ...properties,
     outer: [
       [0, 0.15],
       [baseRadius, 0.02, 0.12],
@@ -32,9 +33,7 @@ function defineStemware({ baseRadius, stemHeight, stemRadius = 0.27, outerBowl, 
       [stemRadius + 0.1, stemHeight, 1.1],
       ...outerBowl,
     ],
-    inner,
     baseRadius,
-    headroom,
     hasStem: true,
   };
 }
@@ -70,7 +69,9 @@ export const VESSEL_PROFILES = {
     ],
     headroom: 0.85,
   }),
+  // From higher up, the cone mirrors the floor and hides the drink's colour.
   Martini: defineStemware({
+    maxElevation: 14,
     baseRadius: 3.7,
     stemHeight: 7.9,
     outerBowl: [[5.8, 14.6]],
