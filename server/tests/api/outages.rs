@@ -5,6 +5,7 @@ use sqlx::PgPool;
 
 use crate::support::app::{EMAIL, TestApp};
 use crate::support::proxy::{ProxyMode, TcpProxy};
+use crate::support::response::send_request;
 use crate::support::rows::{build_row_per_table, extract_tables};
 use crate::support::smtp::SmtpServer;
 use crate::support::{lock_settings_table, wait_for_blocked_query, wait_until};
@@ -42,7 +43,8 @@ async fn database_routes_respond_503_while_postgresql_is_down(pool: PgPool) {
         (Method::GET, "/sync/pull"),
         (Method::GET, "/sync/live"),
     ];
-    for response in join_all(routes.map(|(method, path)| device.send(method, path))).await {
+    let requests = routes.map(|(method, path)| device.build_request(method, path).json(&json!({})));
+    for response in join_all(requests.map(send_request)).await {
         response.assert_error(503, "service_unavailable");
     }
 }

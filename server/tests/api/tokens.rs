@@ -8,6 +8,7 @@ use crate::support::app::{EMAIL, JWT_SECRET, TestApp};
 use crate::support::device::Device;
 use crate::support::execute_sql;
 use crate::support::response::send_request;
+use crate::support::rows::build_row_per_table;
 
 fn decode_claims(token: &str) -> Value {
     jsonwebtoken::dangerous::insecure_decode(token).unwrap().claims
@@ -123,4 +124,16 @@ async fn sign_out_leaves_other_devices_signed_in(pool: PgPool) {
     device.sign_out().await;
 
     other_device.try_pull().await.assert_status(200);
+}
+
+#[sqlx::test]
+async fn revoked_token_cannot_push(pool: PgPool) {
+    let app = TestApp::start(&pool).await;
+    let device = app.sign_in(EMAIL).await;
+
+    device.sign_out().await;
+
+    for body in [json!({}), build_row_per_table(json!({}))] {
+        device.try_push(body).await.assert_error(401, "unauthorized");
+    }
 }
