@@ -30,5 +30,5 @@ export function createFlower(random) {
       sphere{-z*.15,.2 pigment{${formatColor('#f4b814')}} finish{emission .4}}`,
     points: listDiscPoints(PETAL_LENGTH),
   };
-  return transformPart(flower, { rotation: [58, -12, 0], position: [0, 0.6, 0] });
+  return transformPart(flower, { rotation: [66, -12, 0], position: [0, 0.35, 0] });
 }
