@@ -10,7 +10,7 @@ const PAIR_ELEVATION = 13;
 const MAX_PRODUCE_WIDTH = 0.6;
 const MAX_PRODUCE_HEIGHT = 0.66;
 /** Where the produce starts, as a fraction of the container's radius: just clear of the name. */
-const PRODUCE_OFFSET = 0.8;
+const PRODUCE_OFFSET = 0.9;
 
 /** Scales `produce` to suit `container` and moves it in front of the container's right edge. */
 export function placeBeside(produce, container) {

@@ -7,7 +7,7 @@ import { createRevolvedPart } from '../solids.js';
 
 const FRUIT_ELEVATION = 18;
 const PILE_ELEVATION = 26;
-export const FLAT_LAY_ELEVATION = 42;
+export const FLAT_LAY_ELEVATION = 40;
 /** [x, z, lift] in piece diameters: a pyramid of four with loose pieces around it. */
 const PILE_POSITIONS = [
   [-0.5, 0.3, 0],
@@ -18,7 +18,7 @@ const PILE_POSITIONS = [
   [1.12, -0.72, 0],
   [0.3, -1.7, 0],
 ];
-const BUNCH_HEADING = 38;
+const BUNCH_HEADING = 26;
 const VASE_MATERIAL = formatMaterial({ color: '#cfc6b6', finish: 'waxy' });
 const VASE_PROFILE = [
   [0, 0],
@@ -88,7 +88,7 @@ export function arrangeBunch(stems, { spread, gap = 0.2 }) {
   const vaseScale = getSize(fan)[1] * 0.17;
   const uprightFan = createFan(stems, spread * 0.75, gap * 0.3);
   return {
-    part: placePart(fan, { rotation: [86, 0, 0], heading: BUNCH_HEADING }),
+    part: placePart(fan, { rotation: [83, 0, 0], heading: BUNCH_HEADING }),
     elevation: FLAT_LAY_ELEVATION,
     uprightPart: groupParts([
       transformPart(createRevolvedPart(VASE_PROFILE, VASE_MATERIAL), { scale: vaseScale }),

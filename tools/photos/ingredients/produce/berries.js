@@ -23,9 +23,9 @@ import { createHerbLeaf } from './herbs.js';
 
 const DRUPELET_COUNT = 84;
 const STRAWBERRY_PROFILE = [
-  [0, -2.4],
-  [0.8, -2.3, 0.7],
-  [2.3, 0.9, 1.8],
+  [0, -2.7],
+  [0.6, -2.5, 0.55],
+  [2.25, 0.7, 2.2],
   [1.3, 2, 1.05],
   [0, 1.75],
 ];
@@ -129,8 +129,8 @@ function createStrawberry({ color = '#c8101a', accent = '#e43424' }) {
   const profile = roundProfile(STRAWBERRY_PROFILE);
   const skin = formatMaterial({
     pigment: formatMottling(color, accent, 1.5),
-    finish: 'glossy',
-    normal: formatBumps(0.35, 0.22),
+    finish: 'waxy',
+    normal: formatBumps(0.5, 0.18),
   });
   const seedMaterial = formatMaterial({ color: '#e2bc54' });
   const seeds = createRange(STRAWBERRY_SEED_COUNT).map((index) => {
@@ -172,7 +172,7 @@ function createStrawberry({ color = '#c8101a', accent = '#e43424' }) {
   const whole = groupParts([createRevolvedPart(STRAWBERRY_PROFILE, skin), ...seeds, calyx]);
   const half = createLengthwiseHalf(STRAWBERRY_PROFILE, skin, flesh);
   return arrangeWithCut(
-    transformPart(whole, { rotation: [-14, 0, -38] }),
+    transformPart(whole, { rotation: [-4, 0, -56] }),
     transformPart(half, { scale: 0.8, rotation: [0, 0, 40], position: [0.4, -0.6, -0.6] }),
     { tilt: 48 },
   );

@@ -1,5 +1,6 @@
 // Goods that are shown in a bowl. `color` is theirs and `accent` is the bowl's.
 import { createRange } from '../../studio/math.js';
+import { formatColor } from '../../studio/pov.js';
 import { sampleNoise } from '../../studio/random.js';
 import {
   formatBumps,
@@ -17,11 +18,11 @@ import { arrangeBowlOfPieces, arrangeInBowl, createMound } from './heaps.js';
 const PALE_BOWL = '#d9d0c0';
 const DARK_BOWL = '#3c566c';
 
+/** Darkens toward each piece's outline, which keeps the pieces of a heap apart. */
 function formatVariedMaterial(color, scale, options) {
-  return formatMaterial({
-    pigment: formatMottling(scaleColor(color, 0.6), scaleColor(color, 1.15), scale),
-    ...options,
-  });
+  const mottling = formatMottling(scaleColor(color, 0.6), scaleColor(color, 1.2), scale);
+  const pigment = `aoi pigment_map{[.55 ${formatColor(scaleColor(color, 0.35))}][.76 ${mottling}]}`;
+  return formatMaterial({ pigment, ...options });
 }
 
 function createPeppercorn(color) {
@@ -37,7 +38,7 @@ function createSeed(color) {
 }
 
 function createCrystal(color) {
-  return createBox([0.065, 0.06, 0.08], formatMaterial({ color, finish: 'crystalline' }));
+  return createBox([0.045, 0.042, 0.055], formatMaterial({ color, finish: 'crystalline' }));
 }
 
 function createFlake(color) {
@@ -84,7 +85,7 @@ function createPod(color) {
     return [x * factor, y, z * factor];
   };
   const material = formatVariedMaterial(color, [0.08, 1, 0.08], {
-    normal: formatBumps(0.7, [0.04, 1, 0.04]),
+    normal: formatBumps(0.3, [0.04, 1, 0.04]),
   });
   return transformPart(
     createOvoid([0.38, 0.85, 0.38], material, { displacePoint, resolution: 14 }),
@@ -141,7 +142,7 @@ function createAlmond(color) {
   return createOvoid(
     [0.6, 0.36, 1.1],
     formatVariedMaterial(color, [0.06, 0.06, 0.9], {
-      normal: formatBumps(0.6, [0.06, 0.06, 0.8]),
+      normal: formatBumps(0.3, [0.06, 0.06, 0.8]),
     }),
     { displacePoint, resolution: 18 },
   );
@@ -192,11 +193,15 @@ function createPowder({ color = '#f1eee8', accent = DARK_BOWL }) {
 }
 
 /** `baseShade` darkens the mound that shows between the pieces. */
-function defineBowlModel(createPiece, { count, baseShade = 0.15, maxTilt, ...defaults }) {
+function defineBowlModel(
+  createPiece,
+  { count, baseShade = 0.15, hasSpill = true, maxTilt, ...defaults },
+) {
   return ({ color = defaults.color, accent = defaults.accent ?? PALE_BOWL, random }) =>
     arrangeBowlOfPieces(createPiece(color), {
       count,
       maxTilt,
+      hasSpill,
       baseColor: scaleColor(color, baseShade),
       bowlColor: accent,
       random,
@@ -208,7 +213,8 @@ export const DRY_GOODS_MODELS = {
   crystals: defineBowlModel(createCrystal, {
     color: '#f4f2ee',
     accent: DARK_BOWL,
-    count: 2600,
+    count: 4200,
+    hasSpill: false,
     baseShade: 0.92,
     maxTilt: 90,
   }),
@@ -224,7 +230,7 @@ export const DRY_GOODS_MODELS = {
   nibs: defineBowlModel(createNib, { color: '#54301e', count: 230 }),
   petals: defineBowlModel(createDriedPetal, { color: '#701428', count: 130 }),
   cardamom: defineBowlModel(createPod, { color: '#9cac5c', count: 76 }),
-  cloves: defineBowlModel(createClove, { color: '#582c18', count: 130, maxTilt: 25 }),
+  cloves: defineBowlModel(createClove, { color: '#582c18', count: 96, maxTilt: 12 }),
   'coffee-beans': defineBowlModel(createCoffeeBean, { color: '#583420', count: 84 }),
   almonds: defineBowlModel(createAlmond, { color: '#b46e34', count: 36 }),
   pecans: defineBowlModel(createPecan, { color: '#8e4a22', count: 32 }),

@@ -21,6 +21,7 @@ const BOWL_ELEVATION = 30;
 export const HEAP_RADIUS = 4.15;
 const HEAP_HEIGHT = 2.1;
 const HEAP_BASE = 2.65;
+const LARGE_PIECE_RADIUS = 0.62;
 /** Degrees by which pieces lean outward for each centimetre from the top of the heap. */
 const SLOPE_PER_CENTIMETER = 9;
 /** [x, z] of the pieces that lie in front of the bowl. */
@@ -53,7 +54,7 @@ function simplifyOutline(part) {
 /** Covers a mound of `baseColor` with `count` copies of a piece that lies flat. */
 export function createHeap(piece, { count, baseColor, maxTilt = 26, random }) {
   const pieceRadius = Math.max(...getBounds(piece.points).max);
-  const reach = 1 - (0.52 * pieceRadius) / HEAP_RADIUS;
+  const reach = 1 - (0.56 * pieceRadius) / HEAP_RADIUS;
   const pieces = repeatPart(simplifyOutline(piece), (copy) =>
     createRange(count).map((index) => {
       const [x, y, z] = getHeapPoint(
@@ -75,7 +76,16 @@ export function createHeap(piece, { count, baseColor, maxTilt = 26, random }) {
     }),
   );
   const mound = createMound(`pigment{${formatColor(baseColor)}} finish{diffuse .6 emission .5}`);
-  return groupParts([transformPart(mound, { scale: reach }), pieces]);
+  if (pieceRadius < LARGE_PIECE_RADIUS) return groupParts([mound, pieces]);
+
+  // Large pieces leave gaps, so a second layer hides the mound.
+  const getLowerLayer = (part, depth) =>
+    transformPart(part, { scale: 1 - 0.3 * depth, rotation: [0, 50, 0], position: [0, -depth, 0] });
+  return groupParts([
+    getLowerLayer(mound, pieceRadius * 0.7),
+    getLowerLayer(pieces, pieceRadius * 0.35),
+    pieces,
+  ]);
 }
 
 /** Puts `contents`, which stand on y = 0, in a glazed bowl. */
@@ -95,10 +105,12 @@ export function arrangeInBowl(contents, bowlColor, looseParts = []) {
   };
 }
 
-/** A bowl of pieces with a few spilled in front. */
-export function arrangeBowlOfPieces(piece, { bowlColor, ...options }) {
+/** A bowl of pieces. With `hasSpill`, a few more lie in front of it. */
+export function arrangeBowlOfPieces(piece, { bowlColor, hasSpill, ...options }) {
+  const heap = createHeap(piece, options);
+  if (!hasSpill) return arrangeInBowl(heap, bowlColor);
   const spill = repeatPart(piece, (copy) =>
     SPILL_POSITIONS.map(([x, z]) => placePart(copy, { x, z, heading: options.random() * 360 })),
   );
-  return arrangeInBowl(createHeap(piece, options), bowlColor, [spill]);
+  return arrangeInBowl(heap, bowlColor, [spill]);
 }
