@@ -27,7 +27,23 @@ async function getFileOrigin(picturePath, entry) {
   if (await hasAlternativeFile(picturePath)) return 'editor';
   const content = await readOptionalFile(picturePath);
   if (!content) return 'missing';
-  return hashContent(content) === entry?.fileHash ? 'renderer' : 'editor';
+  const renderedHashes = [entry?.fileHash, entry?.replacedFileHash];
+  return renderedHashes.includes(hashContent(content)) ? 'renderer' : 'editor';
+}
+
+/**
+ * The manifest lists both the old and the new file until the new one is in place. An interrupted
+ * run therefore never leaves a render that the next run would take for a photograph.
+ */
+async function savePicture({ id, picturePath, jpeg, sceneHash }, manifest) {
+  const fileHash = hashContent(jpeg);
+  const replacedContent = await readOptionalFile(picturePath);
+  await manifest.saveEntry(id, {
+    fileHash,
+    replacedFileHash: replacedContent && hashContent(replacedContent),
+  });
+  await writeFileAtomically(picturePath, jpeg);
+  await manifest.saveEntry(id, { sceneHash, fileHash });
 }
 
 async function updatePicture(subject, { manifest, pictureDirectory, size, renderScene }) {
@@ -43,8 +59,7 @@ async function updatePicture(subject, { manifest, pictureDirectory, size, render
   const jpeg = await renderScene(scene, size);
   // A photograph may have been added during the render.
   if ((await getFileOrigin(picturePath, entry)) === 'editor') return 'photograph';
-  await writeFileAtomically(picturePath, jpeg);
-  await manifest.saveEntry(subject.id, { sceneHash, fileHash: hashContent(jpeg) });
+  await savePicture({ id: subject.id, picturePath, jpeg, sceneHash }, manifest);
   return 'rendered';
 }
 

@@ -105,6 +105,17 @@ test('a failed render keeps the previous picture', async () => {
   assert.equal(await readFile(picturePath, 'utf8'), 'render');
 });
 
+test('a run that stops while saving a picture renders it again next time', async () => {
+  await runPipeline();
+  const overrides = { size: 240, renderScene: async () => Buffer.from('second render') };
+  // A directory at the temporary path makes the write fail after the manifest has changed.
+  const temporaryPath = `${picturePath}.${process.pid}.tmp`;
+  await mkdir(temporaryPath);
+  assert.deepEqual(await runPipeline(overrides), ['failed']);
+  await rm(temporaryPath, { recursive: true });
+  assert.deepEqual(await runPipeline(overrides), ['rendered']);
+});
+
 test('a run goes on past a failure, and the next run renders only what is left', async () => {
   const brokenSubject = { id: 'cube', buildSubject: assert.fail };
   assert.deepEqual(await runPipeline({ subjects: [brokenSubject, createSubject('ball')] }), [
