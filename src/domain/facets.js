@@ -60,10 +60,14 @@ function countValues(values, recipes, getValues) {
   return counts;
 }
 
-/** The applied filter whose removal lists most recipes, or null when no removal lists any. */
-export function suggestFilterRemoval(index, { searchText, filters } = {}, userState) {
+/**
+ * The applied filter whose removal lists most recipes, or null when no removal lists any.
+ * `fixedFilters` apply too, and cannot be removed.
+ */
+export function suggestFilterRemoval(index, { searchText, filters, fixedFilters } = {}, userState) {
   const removals = listAppliedFilters(index, filters).map(({ label, remainingFilters }) => {
-    const { recipes } = queryRecipes(index, { searchText, filters: remainingFilters }, userState);
+    const query = { searchText, filters: { ...remainingFilters, ...fixedFilters } };
+    const { recipes } = queryRecipes(index, query, userState);
     return { label, remainingFilters, recipeCount: recipes.length };
   });
   const [bestRemoval] = sortByKey(removals, ({ recipeCount }) => recipeCount, 'desc');

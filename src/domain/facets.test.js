@@ -51,6 +51,11 @@ describe('suggestFilterRemoval', () => {
     });
   });
 
+  test('counts within the fixed filters and never removes one', () => {
+    const query = { filters: { spirits: ['Rum'] }, fixedFilters: { types: ['Martini'] } };
+    expect(suggestFilterRemoval(index, query)).toMatchObject({ label: 'Rum', recipeCount: 1 });
+  });
+
   test('is null when no single removal lists a recipe', () => {
     expect(
       suggestFilterRemoval(index, { searchText: 'xylophone', filters: { spirits: ['Rum'] } }),

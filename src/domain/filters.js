@@ -61,11 +61,12 @@ export function normalizeFilters(index, filters) {
   return isFullRange ? { ...completeFilters, yearRange: null } : completeFilters;
 }
 
-/** One removable chip per applied value: `{ key, label, remainingFilters }`. */
+/** One removable chip per applied value: `{ key, group, label, remainingFilters }`. */
 export function listAppliedFilters(index, partialFilters) {
   const filters = normalizeFilters(index, partialFilters);
   const createGroupChip = (group, label) => ({
     key: group,
+    group,
     label,
     remainingFilters: { ...filters, [group]: EMPTY_FILTERS[group] },
   });
@@ -73,6 +74,7 @@ export function listAppliedFilters(index, partialFilters) {
   const valueChips = Object.entries(VALUE_FORMATTERS).flatMap(([group, formatValue]) =>
     filters[group].map((value) => ({
       key: `${group}:${value}`,
+      group,
       label: formatValue(value, index),
       remainingFilters: toggleFilterValue(filters, group, value),
     })),

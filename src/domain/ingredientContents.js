@@ -5,24 +5,31 @@ import { listSelfAndAncestors } from './ingredientStyles.js';
 
 /**
  * Maps an ingredient id to the ids, among those that recipe lines call for, that contain it: the
- * ingredient itself, its styles, and whatever is house-made from either, at any depth. An
- * ingredient that no recipe contains has no key.
+ * ingredient itself, its styles, what is named after it ("Egg white" for "Egg"), and whatever is
+ * house-made from those, at any depth. An ingredient that no recipe contains has no key.
  */
-export const getContainerIdsByIngredientId = memoizeOne((index) =>
-  groupByKeys(
-    [...index.recipesByIngredientId.keys()],
-    (id) => new Set(listContainedIds(id, index.ingredientsById)),
-  ),
-);
+export const getContainerIdsByIngredientId = memoizeOne(
+  ({ ingredients, ingredientsById, recipesByIngredientId }) => {
+    const idsByName = new Map(ingredients.map(({ id, sortKey }) => [sortKey, id]));
 
-function listContainedIds(ingredientId, ingredientsById) {
-  const ingredient = ingredientsById.get(ingredientId);
-  const componentIds = ingredient.houseRecipe ? listLineIngredientIds(ingredient.houseRecipe) : [];
-  return [
-    ...listSelfAndAncestors(ingredient, ingredientsById).map(({ id }) => id),
-    ...componentIds.flatMap((id) => listContainedIds(id, ingredientsById)),
-  ];
-}
+    function listContainedIds(ingredientId) {
+      const ingredient = ingredientsById.get(ingredientId);
+      const words = ingredient.sortKey.split(' ');
+      const componentIds = ingredient.houseRecipe
+        ? listLineIngredientIds(ingredient.houseRecipe)
+        : [];
+      return [
+        ...listSelfAndAncestors(ingredient, ingredientsById).map(({ id }) => id),
+        ...words.flatMap(
+          (_, wordCount) => idsByName.get(words.slice(0, wordCount).join(' ')) ?? [],
+        ),
+        ...componentIds.flatMap(listContainedIds),
+      ];
+    }
+
+    return groupByKeys([...recipesByIngredientId.keys()], (id) => new Set(listContainedIds(id)));
+  },
+);
 
 /** The Set of recipes that contain any of `ingredientIds`. */
 export function findRecipesContaining(index, ingredientIds) {

@@ -14,6 +14,7 @@ const FIELD_SCORES = {
 const WHOLE_WORD_BONUS = 4;
 const SAME_ATTRIBUTE_BONUS = 60;
 const NAME_START_BONUS = 1;
+const EXACT_INGREDIENT_BONUS = 1000;
 const EXACT_NAME_BONUS = 10000;
 const UNLIKELY_PREFIX_DIVISOR = 10;
 
@@ -65,11 +66,14 @@ function addNameBonuses(totals, terms, words) {
   const typedName = words.join('');
   const resolvedName = terms.map(({ word }) => word).join('');
   terms.at(-1).matches.forEach((_, { field, phrases, recipes }) => {
-    if (field !== 'name' && field !== 'printedName') return;
+    const isName = field === 'name' || field === 'printedName';
+    // "old tom gin" means that ingredient, though each word also matches a better field.
+    if (!isName && !(field === 'ingredient' && terms.length > 1)) return;
     const names = phrases.map((phrase) => phrase.replaceAll(' ', ''));
     const isExact = names.includes(typedName) || names.includes(resolvedName);
     if (!isExact && !names.some((name) => name.startsWith(typedName))) return;
-    const bonus = isExact ? EXACT_NAME_BONUS : NAME_START_BONUS;
+    const exactBonus = isName ? EXACT_NAME_BONUS : EXACT_INGREDIENT_BONUS;
+    const bonus = isExact ? exactBonus : NAME_START_BONUS;
     for (const recipe of recipes) {
       if (totals.has(recipe)) totals.set(recipe, totals.get(recipe) + bonus);
     }

@@ -80,3 +80,11 @@ describe('the Old-Fashioned and its variations', () => {
     ]);
   });
 });
+
+test('an ingredient typed in full ranks above its words spread over better fields', () => {
+  const recipes = [
+    { name: 'Old Tom Friend', baseSpirit: 'Gin' },
+    { name: 'Martinez', lines: ['old-tom-gin'] },
+  ];
+  expect(rankNames(recipes, 'old tom gin')).toEqual(['Martinez', 'Old Tom Friend']);
+});
