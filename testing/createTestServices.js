@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildRelease } from './buildRelease.js';
+import { createPhotoFiles } from './createPhotoFiles.js';
 import { openTestDatabase } from './openTestDatabase.js';
 
 export const TEST_RECIPES = [
@@ -74,6 +75,7 @@ export function createTestServices({
     tokenStore: createTokenStore(),
     network: createNetwork(),
     appState: createAppState(),
+    photoFiles: createPhotoFiles(),
     ...overrides,
   };
 }

@@ -19,6 +19,9 @@ export async function launchStores(services = createTestServices()) {
     get account() {
       return stores.accountStore.getState();
     },
+    get photos() {
+      return stores.photoStore.getState();
+    },
     get noticeText() {
       return stores.noticeStore.getState().notice?.text ?? null;
     },

@@ -6,7 +6,9 @@ import { createUserRecords, readSnapshot } from '../data/userRecords.js';
 import { createAccountStore } from './accountStore.js';
 import { createCatalogStore } from './catalogStore.js';
 import { toUserError } from './failures.js';
+import { createListStateStore } from './listStateStore.js';
 import { createNoticeStore } from './noticeStore.js';
+import { createPhotoStore } from './photoStore.js';
 import { createSettingsStore } from './settingsStore.js';
 import { createUserStore } from './userStore.js';
 
@@ -31,10 +33,18 @@ async function loadStores(services) {
     catalogStore,
   });
 
-  /** Starts sync and the catalog update check without waiting for either. Returns a stop function. */
+  const settingsStore = createSettingsStore({ ...context, snapshot });
+  const { photoStore, startPhotoDownloads } = createPhotoStore({
+    ...context,
+    catalogStore,
+    settingsStore,
+  });
+
+  /** Starts sync, photo downloads and the update check without waiting. Returns a stop function. */
   function startBackgroundWork() {
     const { checkForUpdateIfDue } = catalogStore.getState();
     const stopAutomaticSync = startAutomaticSync();
+    const stopPhotoDownloads = startPhotoDownloads();
     const unsubscribeAppState = services.appState.subscribe((isActive) => {
       if (isActive) checkForUpdateIfDue().catch(console.error);
     });
@@ -42,6 +52,7 @@ async function loadStores(services) {
     database.write((connection) => purgeTombstones(connection, getTime())).catch(console.error);
     return () => {
       stopAutomaticSync();
+      stopPhotoDownloads();
       unsubscribeAppState();
     };
   }
@@ -52,7 +63,9 @@ async function loadStores(services) {
     catalogStore,
     accountStore,
     userStore: createUserStore({ ...context, snapshot, catalogStore }),
-    settingsStore: createSettingsStore({ ...context, snapshot }),
+    settingsStore,
+    photoStore,
+    listStateStore: createListStateStore(),
   };
 }
 
