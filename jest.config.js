@@ -1,4 +1,7 @@
-const LOGIC_DIRECTORIES = '{domain,data,api,sync,stores}';
+// These layers import no React Native, so their tests run once, in plain Node.
+const LOGIC_DIRECTORIES = ['domain', 'data', 'api', 'sync', 'stores'].map(
+  (name) => `<rootDir>/src/${name}/`,
+);
 
 // These packages ship ES modules or JSX, so Babel must transform them.
 const UNTRANSPILED_PACKAGES = [
@@ -19,7 +22,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
-    testMatch: ['<rootDir>/src/**/*.test.js', `!<rootDir>/src/${LOGIC_DIRECTORIES}/**`],
+    testPathIgnorePatterns: LOGIC_DIRECTORIES,
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/testing/setUpNativeModules.js'],
     transformIgnorePatterns: [
@@ -27,8 +30,10 @@ function createPlatformProject(platform) {
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
-    // Metro resolves both packages to their sources; the mocks of jestSetup target those.
+    // Metro resolves these to their sources; the mocks of jestSetup target those.
     moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
       '^(@gorhom/bottom-sheet|react-native-gesture-handler)$':
         '<rootDir>/node_modules/$1/src/index.ts',
     },
@@ -38,11 +43,7 @@ function createPlatformProject(platform) {
 export default {
   testTimeout: 60_000,
   projects: [
-    {
-      displayName: 'logic',
-      roots: ['<rootDir>/src'],
-      testMatch: [`<rootDir>/src/${LOGIC_DIRECTORIES}/**/*.test.js`],
-    },
+    { displayName: 'logic', roots: LOGIC_DIRECTORIES },
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],

@@ -5,6 +5,7 @@ import { rowsByTableSchema, serializeRowsByTable } from './userTables.js';
 
 const BACKUP_FORMAT = 'second-pour-backup';
 const BACKUP_VERSION = 1;
+const MAX_BACKUP_MEGABYTES = 100;
 
 const UNREADABLE_MESSAGE =
   'This file is damaged or is not a Second Pour backup. Nothing was changed.';
@@ -28,6 +29,15 @@ export function formatBackup(rowsByTable, exportTime) {
     exportedAt: new Date(exportTime).toISOString(),
     ...serializeRowsByTable({ ...rowsByTable, journalEntries }),
   });
+}
+
+/** Refuses a file, such as a video picked by mistake, before it is read into memory. */
+export function checkBackupSize(byteCount) {
+  if (byteCount > MAX_BACKUP_MEGABYTES * 1e6) {
+    throw new BackupError(
+      `This file is too large to be a backup (over ${MAX_BACKUP_MEGABYTES} MB). Nothing was changed.`,
+    );
+  }
 }
 
 /** Returns the backup's rows by table, or throws a BackupError if any part is invalid. */

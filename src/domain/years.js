@@ -1,6 +1,11 @@
 /** The lower end of the year filter. */
 export const MIN_FILTER_YEAR = 1800;
 
+/** The whole range of the year filter at time `now`. */
+export function getYearBounds(now) {
+  return { from: MIN_FILTER_YEAR, to: new Date(now).getFullYear() };
+}
+
 export function getDecade(year) {
   return year - (year % 10);
 }

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { GUTTER, TOUCH_TARGET } from '../theme/metrics.js';
+import { Text } from './Text.js';
+
+/** The line above a list: its count, the corrected search text if any, then its controls. */
+export function ListToolbar({ summary, correctedText, children }) {
+  return (
+    <View style={styles.toolbar}>
+      <View aria-live="polite" style={styles.summary}>
+        {correctedText && (
+          <Text variant="detail">
+            Showing results for <Text variant="label">{correctedText}</Text>
+          </Text>
+        )}
+        <Text variant="caption" color="secondaryText">
+          {summary}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    minHeight: TOUCH_TARGET,
+    paddingLeft: GUTTER,
+    paddingRight: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  summary: { flex: 1 },
+});

@@ -1,0 +1,93 @@
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+
+import { usePhotoUri } from '../hooks/usePhotoUri.js';
+import { useServices } from '../hooks/useStores.js';
+import { createStyles } from '../theme/createStyles.js';
+import { RADII } from '../theme/metrics.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+
+/**
+ * The small picture of a recipe or ingredient. It is bundled with the app, except for a picture
+ * that a later release added, whose full version is fetched.
+ */
+export function Thumbnail({ subject: { photoKey, name }, style }) {
+  const styles = useStyles();
+  const thumbnail = useServices().bundledCatalog.thumbnails[photoKey];
+  const uri = usePhotoUri(thumbnail ? null : photoKey);
+  const source = thumbnail ?? uri;
+  return (
+    <View aria-hidden style={[styles.frame, style ?? styles.thumbnail]}>
+      {source && (
+        <Image source={source} recyclingKey={photoKey} accessible={false} style={styles.image} />
+      )}
+      {source === null && (
+        <Text
+          color="secondaryText"
+          numberOfLines={3}
+          allowFontScaling={false}
+          style={styles.thumbnailName}
+        >
+          {name}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** An icon where a row has no picture. */
+export function IconTile({ icon, color = 'primary' }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, styles.thumbnail, styles.iconTile]}>
+      <Icon name={icon} color={color} />
+    </View>
+  );
+}
+
+/** The full picture. The thumbnail shows while it loads, and the name when it is unavailable. */
+export function Photo({ subject: { photoKey, name }, size }) {
+  const styles = useStyles();
+  const thumbnail = useServices().bundledCatalog.thumbnails[photoKey];
+  const uri = usePhotoUri(photoKey);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={uri === null ? `No photo of ${name}` : `Photo of ${name}`}
+      aria-busy={uri === undefined}
+      style={[styles.frame, styles.photo, { width: size, height: size }]}
+    >
+      {uri === null ? (
+        <Text variant="label" color="secondaryText" style={styles.photoName}>
+          {name}
+        </Text>
+      ) : (
+        <View aria-hidden style={styles.image}>
+          <Image
+            source={uri}
+            placeholder={thumbnail}
+            placeholderContentFit="cover"
+            style={styles.image}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.placeholder,
+  },
+  image: { width: '100%', height: '100%' },
+  thumbnail: { width: 56, height: 56, borderRadius: RADII.control },
+  thumbnailName: { padding: 2, fontSize: 9, lineHeight: 12, textAlign: 'center' },
+  iconTile: { backgroundColor: colors.field },
+  photo: { borderRadius: RADII.card },
+  photoName: { padding: 12, textAlign: 'center' },
+}));

@@ -1,0 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { ROW_GUTTER } from '../theme/metrics.js';
+import { EmptyState } from './EmptyState.js';
+import { Row } from './Row.js';
+import { SearchField } from './SearchField.js';
+import { Sheet } from './Sheet.js';
+
+/**
+ * Picks one item of a long list by searching. `findItems(searchText)` lists the choices and
+ * `describeItem(item)` gives the props of a choice's Row.
+ */
+export function PickerSheet({ title, searchLabel, findItems, describeItem, onPick, onClose }) {
+  const listRef = useRef(null);
+  const [searchText, setSearchText] = useState('');
+
+  function changeSearchText(text) {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+    setSearchText(text);
+  }
+
+  function pickItem(item) {
+    Keyboard.dismiss();
+    onPick(item);
+    onClose();
+  }
+
+  return (
+    <Sheet title={title} onDismiss={onClose}>
+      <View style={styles.search}>
+        <SearchField label={searchLabel} value={searchText} onChangeText={changeSearchText} />
+      </View>
+      <FlashList
+        ref={listRef}
+        data={findItems(searchText)}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <Row {...describeItem(item)} onPress={() => pickItem(item)} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title="Nothing matches"
+            message="Check the spelling, or try fewer letters."
+          />
+        }
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: ROW_GUTTER, paddingBottom: 4, flexDirection: 'row' },
+});

@@ -1,0 +1,21 @@
+import { useWindowDimensions } from 'react-native';
+
+import { TWO_PANE_MIN_WIDTH } from '../theme/metrics.js';
+
+const WIDE_DETAIL_MIN_WIDTH = 600;
+const COMPACT_MAX_WIDTH = 300;
+
+/** How the window divides into panes. With one pane, list and detail both have the full width. */
+export function useLayout() {
+  const { width, fontScale } = useWindowDimensions();
+  const isTwoPane = width >= TWO_PANE_MIN_WIDTH;
+  const listWidth = isTwoPane ? Math.min(420, Math.max(360, Math.round(width * 0.36))) : width;
+  const detailWidth = isTwoPane ? width - listWidth : width;
+  return {
+    isTwoPane,
+    listWidth,
+    detailWidth,
+    isDetailWide: detailWidth / fontScale >= WIDE_DETAIL_MIN_WIDTH,
+    isDetailCompact: detailWidth / fontScale < COMPACT_MAX_WIDTH,
+  };
+}

@@ -1,0 +1,19 @@
+import { useEffect, useId } from 'react';
+import { create } from 'zustand';
+
+// The open sheets and dialogs, topmost last. A portal does not hide what it covers from screen
+// readers, so each layer hides itself.
+const useOverlayStore = create(() => ({ ids: [] }));
+
+export const useHasOverlay = () => useOverlayStore(({ ids }) => ids.length > 0);
+
+/** Registers an overlay while it is mounted. Returns whether a later one covers it. */
+export function useOverlay() {
+  const id = useId();
+  useEffect(() => {
+    useOverlayStore.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () =>
+      useOverlayStore.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  return useOverlayStore(({ ids }) => ids.slice(0, -1).includes(id));
+}

@@ -1,0 +1,104 @@
+import { useCallback, useMemo } from 'react';
+
+import { Button } from '../../components/Button.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { Header } from '../../components/Header.js';
+import { IngredientRow } from '../../components/IngredientRow.js';
+import { ListToolbar } from '../../components/ListToolbar.js';
+import { Screen } from '../../components/Screen.js';
+import { ScrollList } from '../../components/ScrollList.js';
+import { SearchField } from '../../components/SearchField.js';
+import { TopTabs } from '../../components/TopTabs.js';
+import { queryIngredients } from '../../domain/ingredientQuery.js';
+import { formatCount } from '../../domain/recipeText.js';
+import { useListState } from '../../hooks/useListState.js';
+import { useCatalogIndex, useStockedIds } from '../../hooks/useStores.js';
+import { useVisitState } from '../../hooks/useVisitState.js';
+
+const VIEWS = {
+  all: { label: 'All' },
+  stocked: { label: 'In stock' },
+  houseMade: { label: 'Show house-made' },
+};
+const NO_IDS = [];
+
+const getCategory = ({ category }) => category;
+
+export function IngredientsScreen() {
+  const [{ view = 'all', searchText }, updateListState] = useListState();
+  return (
+    <Screen>
+      <Header hasEndGutter>
+        <SearchField
+          label="Ingredient or brand"
+          value={searchText}
+          onChangeText={(text) => updateListState({ searchText: text })}
+        />
+      </Header>
+      <TopTabs
+        tabs={VIEWS}
+        value={view}
+        onChange={(nextView) => updateListState({ view: nextView })}
+      />
+      <IngredientList
+        key={view}
+        view={view}
+        searchText={searchText}
+        updateListState={updateListState}
+      />
+    </Screen>
+  );
+}
+
+function IngredientList({ view, searchText, updateListState }) {
+  const index = useCatalogIndex();
+  const stockedIds = useStockedIds();
+  const [toggledIds, setToggledIds] = useVisitState(NO_IDS);
+  const recordToggle = useCallback((id) => setToggledIds((ids) => [...ids, id]), [setToggledIds]);
+
+  const matches = useMemo(() => queryIngredients(index, { searchText }), [index, searchText]);
+  const ingredients = useMemo(() => {
+    if (view === 'houseMade') return matches.filter(({ isHouseMade }) => isHouseMade);
+    if (view === 'stocked')
+      return matches.filter(({ id }) => stockedIds.has(id) || toggledIds.includes(id));
+    return matches;
+  }, [matches, view, stockedIds, toggledIds]);
+  // The stock can hold ids that this catalog lacks.
+  const stockedCount = [...stockedIds].filter((id) => index.ingredientsById.has(id)).length;
+
+  const isShelfEmpty = view === 'stocked' && stockedCount === 0;
+  return (
+    <>
+      <ListToolbar summary={formatCount(ingredients.length, 'ingredient')}>
+        <Button
+          label={`In stock: ${stockedCount}`}
+          onPress={() => updateListState({ view: 'stocked', searchText: '' })}
+        />
+      </ListToolbar>
+      <ScrollList
+        items={ingredients}
+        getSectionTitle={getCategory}
+        renderItem={(ingredient) => (
+          <IngredientRow ingredient={ingredient} onToggle={recordToggle} />
+        )}
+        emptyState={
+          <EmptyState
+            icon={isShelfEmpty ? 'bottle-wine-outline' : 'magnify'}
+            title={isShelfEmpty ? 'Nothing in stock yet' : 'No ingredients match'}
+            message={
+              isShelfEmpty
+                ? 'Tick what you have, and see which drinks you can make.'
+                : 'Check the spelling, or try a more general name.'
+            }
+          >
+            <Button
+              label="Show all ingredients"
+              variant="filled"
+              onPress={() => updateListState({ view: 'all', searchText: '' })}
+            />
+          </EmptyState>
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { useCallback } from 'react';
+
+import { Button } from '../../components/Button.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { Header } from '../../components/Header.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Screen } from '../../components/Screen.js';
+import { ScrollList } from '../../components/ScrollList.js';
+import { SearchField } from '../../components/SearchField.js';
+import { TopTabs } from '../../components/TopTabs.js';
+import { formatDay } from '../../domain/dateText.js';
+import { useJournalEntries } from '../../hooks/useJournalEntries.js';
+import { useListState } from '../../hooks/useListState.js';
+import { usePane } from '../../hooks/usePane.js';
+import { useServices } from '../../hooks/useStores.js';
+import { SwipeableEntry } from './SwipeableEntry.js';
+
+const PAGE_SIZE = 50;
+
+const VIEWS = {
+  all: { label: 'All' },
+  liked: { label: 'Liked', rating: 'like' },
+  disliked: { label: 'Disliked', rating: 'dislike' },
+  unrated: { label: 'Not rated', rating: 'none' },
+};
+
+export function JournalScreen() {
+  const { getTime } = useServices();
+  const { openScreen } = usePane();
+  const [{ view = 'all', searchText }, updateListState] = useListState();
+  const { entries, hasMore, hasFailed, loadMore } = useJournalEntries({
+    searchText,
+    rating: VIEWS[view].rating,
+    pageSize: PAGE_SIZE,
+  });
+  const getDayTitle = useCallback(({ occurredAt }) => formatDay(occurredAt, getTime()), [getTime]);
+  const addEntry = () => openScreen('JournalEntry');
+
+  function renderEmptyState() {
+    if (hasFailed) {
+      return (
+        <EmptyState
+          icon="alert-circle-outline"
+          title="The journal did not open"
+          message="Your entries are still on this device."
+        >
+          <Button label="Try again" variant="filled" onPress={loadMore} />
+        </EmptyState>
+      );
+    }
+    if (view !== 'all' || searchText !== '') {
+      return (
+        <EmptyState icon="magnify" title="No entries match">
+          <Button
+            label="Show all entries"
+            variant="filled"
+            onPress={() => updateListState({ view: 'all', searchText: '' })}
+          />
+        </EmptyState>
+      );
+    }
+    return (
+      <EmptyState
+        icon="notebook-outline"
+        title="Your tasting history starts here"
+        message="Write down a drink you tried. Every like and dislike is recorded here too."
+      >
+        <Button label="Add your first entry" variant="filled" onPress={addEntry} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Screen>
+      <Header>
+        <SearchField
+          label="Drink or note"
+          value={searchText}
+          onChangeText={(text) => updateListState({ searchText: text })}
+        />
+        <IconButton
+          icon="plus-circle"
+          size={30}
+          color="primary"
+          label="Add entry"
+          onPress={addEntry}
+        />
+      </Header>
+      <TopTabs
+        tabs={VIEWS}
+        value={view}
+        onChange={(nextView) => updateListState({ view: nextView })}
+      />
+      {entries && (
+        <ScrollList
+          items={entries}
+          getSectionTitle={getDayTitle}
+          renderItem={(entry) => <SwipeableEntry entry={entry} />}
+          onEndReached={hasMore ? loadMore : undefined}
+          emptyState={renderEmptyState()}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { Chevron } from '../../components/Icon.js';
+import { IconTile } from '../../components/Photo.js';
+import { Row } from '../../components/Row.js';
+import { listBuyNext } from '../../domain/availability.js';
+import { formatCount } from '../../domain/recipeText.js';
+import { usePane } from '../../hooks/usePane.js';
+import { useCatalogIndex, useUserState } from '../../hooks/useStores.js';
+
+const MARKED_COLLECTIONS = [
+  {
+    title: 'Favorites',
+    filters: { favoritesOnly: true },
+    markedIdsKey: 'favoriteRecipeIds',
+    emptyState: {
+      icon: 'heart-outline',
+      title: 'No favorites yet',
+      message: 'Tap the heart on a recipe to keep it here.',
+    },
+  },
+  {
+    title: 'Flagged',
+    filters: { flagStates: ['flagged'] },
+    markedIdsKey: 'flaggedRecipeIds',
+    emptyState: {
+      icon: 'flag-outline',
+      title: 'Nothing flagged',
+      message: 'Tap the flag on a recipe to come back to it later.',
+    },
+  },
+];
+
+/** The rows that open Buy next, Favorites and Flagged. */
+export function Shortcuts() {
+  const { openScreen } = usePane();
+  const userState = useUserState();
+  const [bestBuy] = listBuyNext(useCatalogIndex(), userState.stockedIngredientIds);
+  return (
+    <>
+      <Row
+        picture={<IconTile icon="cart-outline" />}
+        title="Buy next"
+        details={[
+          bestBuy
+            ? `${bestBuy.ingredient.name} unlocks ${formatCount(bestBuy.recipes.length, 'drink')}`
+            : 'The ingredients that unlock most drinks',
+        ]}
+        badge={<Chevron />}
+        onPress={() => openScreen('BuyNext')}
+      />
+      {MARKED_COLLECTIONS.map((collection) => (
+        <Row
+          key={collection.title}
+          picture={<IconTile icon={collection.emptyState.icon} />}
+          title={collection.title}
+          details={[formatCount(userState[collection.markedIdsKey].size, 'recipe')]}
+          badge={<Chevron />}
+          onPress={() => openScreen('Collection', collection)}
+        />
+      ))}
+    </>
+  );
+}

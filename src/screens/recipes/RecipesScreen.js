@@ -1,0 +1,39 @@
+import { Screen } from '../../components/Screen.js';
+import { TopTabs } from '../../components/TopTabs.js';
+import { useListState } from '../../hooks/useListState.js';
+import { SearchHeader } from '../filters/SearchHeader.js';
+import { CreatorsView } from './CreatorsView.js';
+import { RecipeList } from './RecipeList.js';
+import { SpiritsView, TypesView } from './TileViews.js';
+import { TimelineView } from './TimelineView.js';
+
+const VIEWS = {
+  all: { label: 'All', View: RecipeList },
+  spirits: { label: 'Spirits', View: SpiritsView, hasTiles: true },
+  types: { label: 'Types', View: TypesView, hasTiles: true },
+  creators: { label: 'Creators', View: CreatorsView, searchLabel: 'Creator’s name' },
+  timeline: { label: 'Timeline', View: TimelineView },
+};
+
+export function RecipesScreen() {
+  const [{ view = 'all' }, updateListState] = useListState();
+  const { View, hasTiles, searchLabel = 'Drink, ingredient, creator, year' } = VIEWS[view];
+  return (
+    <Screen>
+      <SearchHeader
+        label={searchLabel}
+        // Tiles cannot show a search's drinks, so typing leaves them.
+        onChangeText={(searchText) =>
+          updateListState({ searchText, view: hasTiles ? 'all' : view })
+        }
+      >
+        <TopTabs
+          tabs={VIEWS}
+          value={view}
+          onChange={(nextView) => updateListState({ view: nextView })}
+        />
+      </SearchHeader>
+      <View />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { formatISO } from 'date-fns/formatISO';
+
+import { Button } from '../../components/Button.js';
+import { ErrorText } from '../../components/ErrorText.js';
+import { Section } from '../../components/Section.js';
+import { checkBackupSize } from '../../domain/backup.js';
+import { formatCount } from '../../domain/recipeText.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useNoticeStore, useServices, useUserStore } from '../../hooks/useStores.js';
+import { StatusCard } from './StatusCard.js';
+
+export function BackupSection() {
+  const { sharing, getTime } = useServices();
+  const exportBackup = useUserStore((state) => state.exportBackup);
+  const importBackup = useUserStore((state) => state.importBackup);
+  const showNotice = useNoticeStore((state) => state.showNotice);
+
+  const exporting = useAsyncAction(async () => {
+    const date = formatISO(getTime(), { representation: 'date' });
+    await sharing.shareJsonFile(`second-pour-${date}.json`, await exportBackup());
+  });
+
+  const importing = useAsyncAction(async () => {
+    const file = await sharing.pickFile();
+    if (!file) return;
+    checkBackupSize(file.size);
+    const { changedRowCount } = await importBackup(await file.text());
+    showNotice(
+      changedRowCount > 0
+        ? `Restored ${formatCount(changedRowCount, 'record')}`
+        : 'This device already has everything in that backup',
+    );
+  });
+
+  return (
+    <Section title="Backup">
+      <StatusCard
+        title="One file with all your records"
+        details={['Importing adds to what is here. Where both have a record, the newer one wins.']}
+        actions={
+          <>
+            <Button
+              label="Export"
+              icon="tray-arrow-up"
+              variant="outlined"
+              isBusy={exporting.isBusy}
+              onPress={exporting.runAction}
+            />
+            <Button
+              label="Import"
+              icon="tray-arrow-down"
+              variant="outlined"
+              isBusy={importing.isBusy}
+              onPress={importing.runAction}
+            />
+          </>
+        }
+      >
+        <ErrorText message={exporting.errorMessage} />
+        <ErrorText message={importing.errorMessage} />
+      </StatusCard>
+    </Section>
+  );
+}
