@@ -13,4 +13,4 @@ pub use ip_rate_limit::IpRateLimit;
 pub use keys::Keys;
 pub use mailer::{MailError, Mailer};
 pub use routes::build_routes;
-pub use session::{Session, SessionErrors, UncheckedSession};
+pub use session::{Session, SessionErrors};

@@ -73,28 +73,13 @@ impl Session {
         let event = Event::SessionRevoked { user_id: self.user_id, session_id: self.id };
         publish_event(connection, event).await
     }
-}
 
-impl FromRequestParts<SharedState> for Session {
-    type Rejection = ApiError;
-
-    async fn from_request_parts(parts: &mut Parts, state: &SharedState) -> ApiResult<Self> {
-        let session = UncheckedSession::from_request_parts(parts, state).await?;
-        state.database.run(async |connection| session.require_active(connection).await).await
-    }
-}
-
-/// The session of an authentic Bearer token, not yet checked for revocation. A frequent route
-/// extracts this and checks it on its own connection, as each use of the pool costs a round trip.
-pub struct UncheckedSession(Session);
-
-impl UncheckedSession {
-    pub async fn require_active(self, connection: &mut PgConnection) -> ApiResult<Session> {
+    async fn require_active(self, connection: &mut PgConnection) -> ApiResult<Self> {
         sqlx::query_as!(
-            Session,
+            Self,
             "SELECT id, user_id FROM sessions WHERE id = $1 AND user_id = $2 AND expires_at > now()",
-            self.0.id,
-            self.0.user_id,
+            self.id,
+            self.user_id,
         )
         .fetch_optional(connection)
         .await?
@@ -102,7 +87,7 @@ impl UncheckedSession {
     }
 }
 
-impl FromRequestParts<SharedState> for UncheckedSession {
+impl FromRequestParts<SharedState> for Session {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &SharedState) -> ApiResult<Self> {
@@ -112,6 +97,6 @@ impl FromRequestParts<SharedState> for UncheckedSession {
             .and_then(|authorization| state.keys.decode_token(authorization.token()))
             .ok_or(ApiError::Unauthorized)?;
         tracing::Span::current().record("user_id", tracing::field::display(session.user_id));
-        Ok(Self(session))
+        state.database.run(async |connection| session.require_active(connection).await).await
     }
 }

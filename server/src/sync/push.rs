@@ -11,7 +11,7 @@ use uuid::Uuid;
 use super::MAX_ACCOUNT_ROW_COUNT;
 use super::push_request::{PushRequest, RejectedRow, ValidRows};
 use super::tables::{Keyed, PushedRow, StoredRow};
-use crate::auth::{SessionErrors, UncheckedSession};
+use crate::auth::{Session, SessionErrors};
 use crate::error::{ApiError, ApiResult, ErrorBody};
 use crate::extract::JsonBody;
 use crate::live::{Event, publish_event};
@@ -43,20 +43,20 @@ pub struct PushResponse {
 )]
 pub async fn push_rows(
     State(state): State<SharedState>,
-    session: UncheckedSession,
+    session: Session,
     JsonBody(request): JsonBody<PushRequest>,
 ) -> ApiResult<Json<PushResponse>> {
     let (rows, rejected_rows) = request.partition_rows()?;
     if !rejected_rows.is_empty() {
         tracing::info!(row_count = rejected_rows.len(), "invalid rows rejected");
     }
-    state
-        .database
-        .run(async |connection| {
-            let session = session.require_active(connection).await?;
-            store_rows(connection, session.user_id, rows).await
-        })
-        .await?;
+    // A push without rows publishes no event: devices sync on each event, and would never stop.
+    if rows.row_count > 0 {
+        state
+            .database
+            .run(async |connection| store_rows(connection, session.user_id, rows).await)
+            .await?;
+    }
     Ok(Json(PushResponse { server_time: Utc::now().into(), rejected_rows }))
 }
 
@@ -65,10 +65,6 @@ async fn store_rows(
     user_id: Uuid,
     rows: ValidRows,
 ) -> ApiResult<()> {
-    // A push without rows publishes no event: devices sync on each event, and would never stop.
-    if rows.row_count == 0 {
-        return Ok(());
-    }
     let mut push = PushTransaction::begin(connection, user_id).await?;
     push.merge_rows(rows.inventory_items).await?;
     push.merge_rows(rows.recipe_marks).await?;
