@@ -8,7 +8,7 @@ import { runPovray } from './povray.js';
 
 const LINEAR_OUTPUT_OPTIONS = ['File_Gamma=1'];
 /** Method 2 shares corner samples between pixels, so it is smoother for the same cost. */
-const ANTIALIASING_OPTIONS = ['+A0.18', '+AM2', '+R2', '-J'];
+const ANTIALIASING_OPTIONS = ['+A0.3', '+AM2', '+R2', '-J'];
 
 /** Renders the result of composeScene and returns a JPEG of `size` pixels square. */
 export async function renderScene(scene, size) {
