@@ -20,7 +20,7 @@ for (const [timeZone, now] of [
 
     async function saveAndReadDay(date) {
       const id = await saveNote(app, '', { occurredAt: date.getTime() });
-      return id && format((await app.user.readJournalEntry(id)).occurredAt, 'd MMMM');
+      return id && format((await app.user.readJournalEntries())[0].occurredAt, 'd MMMM');
     }
 
     // A date picker can return either end of the chosen day.

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '../../src/App.js';
 import { createDeviceServices } from '../../src/services/createDeviceServices.js';
+import './preview.css';
 import * as standIns from './standIns.js';
 
 // End-to-end tests and benchmarks set `serviceOverrides`, such as the address of their own server.

@@ -17,6 +17,12 @@ export function openLiveSocket() {
   return socket;
 }
 
+export const tokenStore = {
+  readToken: async () => localStorage.getItem('token'),
+  writeToken: async (token) => localStorage.setItem('token', token),
+  deleteToken: async () => localStorage.removeItem('token'),
+};
+
 const openPhotoCache = () => caches.open('photos');
 
 export const photoFiles = {

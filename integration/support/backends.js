@@ -44,7 +44,7 @@ export async function startFakeBackend() {
 }
 
 /** Starts the Rust server with its own PostgreSQL database, SMTP server and catalog directory. */
-export async function startRustBackend({ release = false } = {}) {
+export async function startRustBackend({ release = false, env } = {}) {
   await buildServer({ release });
   const catalog = await createCatalogDirectory();
   const { databaseUrl, drop } = await createTemporaryDatabase();
@@ -59,6 +59,7 @@ export async function startRustBackend({ release = false } = {}) {
       smtpUrl,
       catalogDirectory: catalog.directory,
       release,
+      env,
       ...options,
     });
     instances.push(instance);

@@ -27,7 +27,7 @@ export function Row({
       <Content style={styles.content} {...props}>
         {picture}
         <View style={styles.text}>
-          <Text variant="heading" color={isSelected ? 'primary' : 'text'}>
+          <Text testID="row-title" variant="heading" color={isSelected ? 'primary' : 'text'}>
             {title}
           </Text>
           {details.filter(Boolean).map((detail, detailIndex) => (

@@ -52,10 +52,10 @@ test('a deleted entry can be restored with its note', async () => {
   const id = await saveEntry({ note: 'Too sweet' });
 
   await app.user.deleteJournalEntry(id);
-  expect(await app.user.readJournalEntry(id)).toBeNull();
+  expect(await app.user.readJournalEntries()).toEqual([]);
 
   await app.user.restoreJournalEntry(id);
-  expect(await app.user.readJournalEntry(id)).toMatchObject({ note: 'Too sweet' });
+  expect(await app.user.readJournalEntries()).toMatchObject([{ note: 'Too sweet' }]);
 });
 
 test('a recipe counts as tried until its last entry is deleted', async () => {

@@ -6,7 +6,6 @@ import { saveJournalEntry, setJournalEntryDeleted } from '../data/edits/journalE
 import * as listEdits from '../data/edits/listEdits.js';
 import * as markEdits from '../data/edits/markEdits.js';
 import { queryJournalEntries } from '../data/journalRepository.js';
-import { readLiveRow } from '../data/rowRepository.js';
 import { BackupError, formatBackup, parseBackup } from '../domain/backup.js';
 import { createJournalFormSchema } from '../domain/journal.js';
 import { buildJournalSearchTerms } from '../domain/journalSearch.js';
@@ -84,8 +83,6 @@ export function createUserStore({
       runEdit((editor) => saveJournalEntry(editor, id, parseUserInput(journalFormSchema, fields))),
     deleteJournalEntry: (id) => runEdit(setJournalEntryDeleted, id, true),
     restoreJournalEntry: (id) => runEdit(setJournalEntryDeleted, id, false),
-    readJournalEntry: (id) =>
-      database.read((connection) => readLiveRow(connection, 'journalEntries', { id })),
     readJournalEntries({ searchText = '', ...filters } = {}) {
       const searchTerms = buildJournalSearchTerms(catalogStore.getState().index, searchText);
       return database.read((connection) =>

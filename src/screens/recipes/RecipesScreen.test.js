@@ -80,7 +80,7 @@ test('the Creators view searches names', async () => {
   await openView('Creators');
   await enterSearch('ross');
   expect(screen.getByText('1 creator')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Sam Ross' })).toHaveTextContent(/1 recipe · 2005/);
+  expect(screen.getByRole('button', { name: '1 recipe · 2005' })).toHaveTextContent(/Sam Ross/);
 });
 
 test('a creator opens their drinks', async () => {
