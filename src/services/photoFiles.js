@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { withDownloadedFile } from './downloads.js';
 
@@ -26,10 +27,12 @@ export const photoFiles = {
     return file.uri;
   },
   deletePhoto: async (photoKey) => getPhotoFile(photoKey).delete(),
-  listPhotoKeys: async () =>
-    getPhotoDirectory()
-      .info()
-      .files.map((name) => name.slice(0, -EXTENSION.length)),
-  getUsedByteCount: async () => getPhotoDirectory().size ?? 0,
+  // `Directory.info()` and `Directory.size` read every file's attributes on the JavaScript thread.
+  // Only the legacy API has asynchronous equivalents.
+  async listPhotoKeys() {
+    const fileNames = await readDirectoryAsync(getPhotoDirectory().uri);
+    return fileNames.map((fileName) => fileName.slice(0, -EXTENSION.length));
+  },
+  getUsedByteCount: async () => (await getInfoAsync(getPhotoDirectory().uri)).size,
   getFreeByteCount: async () => Paths.availableDiskSpace,
 };
