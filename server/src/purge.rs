@@ -14,8 +14,11 @@ pub async fn schedule_purge(schedule: &str, pool: PgPool) -> anyhow::Result<JobS
     let job = Job::new_async(schedule, move |_, _| {
         let pool = pool.clone();
         Box::pin(async move {
-            if let Err(error) = purge_expired_rows(&pool).await {
-                tracing::error!(%error, "purge failed");
+            match purge_expired_rows(&pool).await {
+                Ok(()) => {}
+                // Each user's purge is a transaction of its own, so the next run completes the rest.
+                Err(sqlx::Error::PoolClosed) => tracing::info!("purge interrupted by shutdown"),
+                Err(error) => tracing::error!(%error, "purge failed"),
             }
         })
     })

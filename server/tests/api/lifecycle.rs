@@ -6,7 +6,7 @@ use sqlx::PgPool;
 use crate::support::app::{EMAIL, TestApp};
 use crate::support::process::ServerProcess;
 use crate::support::rows::{build_row_per_table, count_pulled_rows, extract_tables};
-use crate::support::{count_rows, lock_settings_table, wait_for_blocked_query};
+use crate::support::{count_rows, lock_settings_table, wait_for_blocked_query, wait_until};
 
 #[tokio::test]
 async fn startup_names_every_missing_setting() {
@@ -84,6 +84,24 @@ async fn shutdown_closes_sockets_and_exits_successfully(pool: PgPool) {
     socket.expect_close(1001).await;
     assert!(app.process.wait_for_exit().await.success());
     assert!(!app.process.read_log().contains("shutdown timed out"));
+}
+
+#[sqlx::test]
+async fn shutdown_during_a_purge_logs_no_error(pool: PgPool) {
+    let mut app = TestApp::start_with(&pool, &[("PURGE_SCHEDULE", "* * * * * *")]).await;
+    let table_lock = lock_settings_table(&pool).await;
+    wait_for_blocked_query(&pool).await;
+
+    app.process.send_signal(Signal::TERM);
+    wait_until(async || {
+        let log = app.process.read_log();
+        log.split_once("shutting down").is_some_and(|(_, later_log)| later_log.contains("purge"))
+    })
+    .await;
+    table_lock.rollback().await.unwrap();
+    app.process.wait_for_exit().await;
+
+    assert!(!app.process.read_log().contains("ERROR"));
 }
 
 #[sqlx::test]
