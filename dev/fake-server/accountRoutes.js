@@ -105,7 +105,8 @@ export function createAccountRoutes(onCode) {
 
   router.get('/sync/pull', (request, response) => {
     const { user } = requireSession(request);
-    const since = request.query.since ? Date.parse(request.query.since) : 0;
+    // Query decoding turns the unescaped `+` of a UTC offset into a space.
+    const since = request.query.since ? Date.parse(request.query.since.replace(' ', '+')) : 0;
     if (Number.isNaN(since))
       throw new HttpError(400, 'invalid_request', 'since is not an RFC 3339 time');
     response.json(user.rowStore.pullRows(since));

@@ -4,6 +4,7 @@ import {
   getRowKey,
   mapUserTables,
   serializeRow,
+  SETTINGS_ID,
   USER_TABLE_NAMES,
   USER_TABLES,
 } from '../../src/domain/userTables.js';
@@ -28,14 +29,17 @@ export function createRowStore() {
     };
   }
 
+  function addDefaults(table, wireRow) {
+    if (table === 'recipeMarks') return addMarkDefaults(wireRow);
+    return table === 'settings' ? { id: SETTINGS_ID, ...wireRow } : wireRow;
+  }
+
   /** Merges one pushed row. Returns the reason if it is rejected. */
   function storeRow(table, wireRow) {
     if (!Object.values(wireRow).every(isStorableValue))
       return 'text holds NUL or an unpaired surrogate';
     const { rowSchema, timeFields } = USER_TABLES[table];
-    const { data: row, error } = rowSchema.safeParse(
-      table === 'recipeMarks' ? addMarkDefaults(wireRow) : wireRow,
-    );
+    const { data: row, error } = rowSchema.safeParse(addDefaults(table, wireRow));
     if (error) return `${error.issues[0].path}: ${error.issues[0].message}`;
 
     const now = Date.now();

@@ -1,3 +1,5 @@
+use std::str::FromStr;
+
 use chrono::{DateTime, Datelike, SecondsFormat, SubsecRound, Utc};
 use serde::{Deserialize, Deserializer, Serialize, Serializer, de};
 use utoipa::ToSchema;
@@ -25,14 +27,26 @@ impl Serialize for Timestamp {
     }
 }
 
-impl<'de> Deserialize<'de> for Timestamp {
-    fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
-        DateTime::parse_from_rfc3339(&String::deserialize(deserializer)?)
+#[derive(Debug, thiserror::Error)]
+#[error("expected an RFC 3339 time")]
+pub struct ParseTimestampError;
+
+impl FromStr for Timestamp {
+    type Err = ParseTimestampError;
+
+    fn from_str(text: &str) -> Result<Self, Self::Err> {
+        DateTime::parse_from_rfc3339(text)
             .ok()
             .map(|time| time.to_utc())
             // An offset can move a time into a year that RFC 3339 cannot express in UTC.
             .filter(|time| (1..=9999).contains(&time.year()))
             .map(Self::from)
-            .ok_or_else(|| de::Error::custom("expected an RFC 3339 time"))
+            .ok_or(ParseTimestampError)
+    }
+}
+
+impl<'de> Deserialize<'de> for Timestamp {
+    fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
+        String::deserialize(deserializer)?.parse().map_err(de::Error::custom)
     }
 }

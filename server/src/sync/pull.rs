@@ -20,7 +20,18 @@ use crate::timestamp::Timestamp;
 pub struct PullQuery {
     /// The `nextSince` of the previous pull. Without it, the response has every row.
     #[param(value_type = Option<String>, format = DateTime)]
-    since: Option<Timestamp>,
+    since: Option<String>,
+}
+
+impl PullQuery {
+    fn parse_since(self) -> ApiResult<Option<Timestamp>> {
+        self.since
+            .filter(|since| !since.is_empty())
+            // Query decoding turns the unescaped `+` of a UTC offset into a space.
+            .map(|since| since.replace(' ', "+").parse())
+            .transpose()
+            .map_err(|error| ApiError::InvalidRequest(format!("since: {error}")))
+    }
 }
 
 #[derive(Serialize, ToSchema)]
@@ -58,9 +69,10 @@ pub async fn pull_rows(
     session: Session,
     Query(query): Query<PullQuery>,
 ) -> ApiResult<Json<PullResponse>> {
+    let since = query.parse_since()?;
     state
         .database
-        .run(async |connection| read_changes(connection, session.user_id, query.since).await)
+        .run(async |connection| read_changes(connection, session.user_id, since).await)
         .await
         .map(Json)
 }

@@ -152,7 +152,7 @@ struct RawRows(Vec<Box<RawValue>>);
 
 impl<'de> Deserialize<'de> for RawRows {
     fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
-        deserializer.deserialize_seq(RawRowsVisitor)
+        deserializer.deserialize_any(RawRowsVisitor)
     }
 }
 
@@ -163,6 +163,11 @@ impl<'de> Visitor<'de> for RawRowsVisitor {
 
     fn expecting(&self, formatter: &mut fmt::Formatter) -> fmt::Result {
         formatter.write_str("an array of rows")
+    }
+
+    /// Some languages serialize an empty list as null.
+    fn visit_unit<E>(self) -> Result<RawRows, E> {
+        Ok(RawRows::default())
     }
 
     fn visit_seq<A: SeqAccess<'de>>(self, mut sequence: A) -> Result<RawRows, A::Error> {

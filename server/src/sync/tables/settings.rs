@@ -16,6 +16,8 @@ pub struct Settings {
     deleted: bool,
     unit: VolumeUnit,
     photo_mode: PhotoMode,
+    /// Optional in a push, because the account identifies the row.
+    #[serde(default)]
     id: Uuid,
 }
 
