@@ -43,7 +43,8 @@ export function checkBackupSize(byteCount) {
 /** Returns the backup's rows by table, or throws a BackupError if any part is invalid. */
 export function parseBackup(text) {
   try {
-    const backup = JSON.parse(text);
+    // Removes a byte order mark, which some editors add and JSON.parse rejects.
+    const backup = JSON.parse(text.trimStart());
     if (headerSchema.parse(backup).version <= BACKUP_VERSION) {
       return rowsByTableSchema.parse(backup);
     }

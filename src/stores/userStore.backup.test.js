@@ -39,6 +39,17 @@ test('an import on an empty install restores everything', async () => {
   expect(await readRecords(target)).toEqual(await readRecords(source));
 });
 
+test.each([
+  ['a byte order mark', (text) => `\uFEFF${text}`],
+  [
+    'indentation and CRLF',
+    (text) => `${JSON.stringify(JSON.parse(text), null, 2)}\n`.replaceAll('\n', '\r\n'),
+  ],
+])('a file saved again with %s restores everything', async (_, reformat) => {
+  await target.user.importBackup(reformat(backup));
+  expect(await readRecords(target)).toEqual(await readRecords(source));
+});
+
 test('a second import changes nothing', async () => {
   await target.user.importBackup(backup);
   const expected = target.user;
