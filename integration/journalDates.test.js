@@ -1,6 +1,6 @@
 // Runs under node:test because a Jest test cannot change the process's time zone.
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 
 import { endOfDay, format, startOfDay } from 'date-fns';
 
@@ -14,20 +14,29 @@ for (const [timeZone, now] of [
   ['Etc/GMT-13', '2026-07-20T00:05:00+13:00'],
   ['Etc/GMT-13', '2026-07-20T23:55:00+13:00'],
 ]) {
-  test(`at ${now}, 17 July stays 17 July, today is accepted and tomorrow is not`, async () => {
-    process.env.TZ = timeZone;
-    const app = await launchStores(createTestServices({ getTime: () => Date.parse(now) }));
-
-    async function saveAndReadDay(date) {
-      const id = await saveNote(app, '', { occurredAt: date.getTime() });
-      return id && format((await app.user.readJournalEntries())[0].occurredAt, 'd MMMM');
+  describe(`at ${now}`, () => {
+    /** Saves both ends of the day, as a date picker can return either; returns the stored days. */
+    async function saveJulyDay(dayOfMonth) {
+      process.env.TZ = timeZone;
+      const app = await launchStores(createTestServices({ getTime: () => Date.parse(now) }));
+      const date = new Date(2026, 6, dayOfMonth);
+      for (const time of [startOfDay(date), endOfDay(date)]) {
+        await saveNote(app, '', { occurredAt: time.getTime() });
+      }
+      const entries = await app.user.readJournalEntries();
+      return entries.map((entry) => format(entry.occurredAt, 'd MMMM'));
     }
 
-    // A date picker can return either end of the chosen day.
-    for (const pickDay of [startOfDay, endOfDay]) {
-      assert.equal(await saveAndReadDay(pickDay(new Date(2026, 6, 17))), '17 July');
-      assert.equal(await saveAndReadDay(pickDay(new Date(2026, 6, 20))), '20 July');
-      assert.equal(await saveAndReadDay(pickDay(new Date(2026, 6, 21))), false);
-    }
+    test('17 July stays 17 July', async () => {
+      assert.deepEqual(await saveJulyDay(17), ['17 July', '17 July']);
+    });
+
+    test('today is accepted', async () => {
+      assert.deepEqual(await saveJulyDay(20), ['20 July', '20 July']);
+    });
+
+    test('tomorrow is refused', async () => {
+      assert.deepEqual(await saveJulyDay(21), []);
+    });
   });
 }
