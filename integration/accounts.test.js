@@ -28,16 +28,19 @@ async function prepareMerge(context) {
   return { remote, local, email: remote.account.account.email };
 }
 
-test('a wrong code and an expired code get their messages', async (context) => {
+test('a wrong code gets its message', async (context) => {
+  const { account } = await startDevice(context, backend);
+  const email = createEmail();
+  await account.requestCode(email);
+  const wrongCode = (await backend.receiveCode(email)) === '000000' ? '000001' : '000000';
+  await assert.rejects(account.verifyCode(email, wrongCode), { message: 'Code incorrect' });
+});
+
+test('an expired code gets its message', async (context) => {
   const { account } = await startDevice(context, backend);
   const email = createEmail();
   await account.requestCode(email);
   const code = await backend.receiveCode(email);
-
-  await assert.rejects(account.verifyCode(email, code === '000000' ? '000001' : '000000'), {
-    message: 'Code incorrect',
-  });
-
   await backend.runQuery(
     "UPDATE sign_in_codes SET created_at = now() - interval '11 minutes' WHERE email = $1",
     [email],
@@ -141,6 +144,19 @@ test('nothing crosses to another account without consent', async (context) => {
   await syncDevices(local, remote);
 
   assert.deepEqual(await readNotes(remote), ['Account note']);
+});
+
+test('a merge does not upload the text of a note deleted in another account', async (context) => {
+  const [device] = await startSignedInDevices(context, backend, [{}]);
+  await saveNote(device, 'Kept note');
+  await device.user.deleteJournalEntry(await saveNote(device, 'Deleted note'));
+  await device.account.signOut();
+
+  await device.signIn(createEmail(), 'merge');
+  await syncDevices(device);
+
+  const pushedNotes = device.listPushedRows().map((row) => row.note);
+  assert.deepEqual(pushedNotes.sort(), ['', 'Kept note']);
 });
 
 test('an undo made in one account does not cancel a like in the next', async (context) => {

@@ -13,7 +13,7 @@ import {
   syncDevices,
   waitUntil,
 } from './support/devices.js';
-import { dropResponse, isRowPush } from './support/proxy.js';
+import { dropResponse, isPull, isRowPush } from './support/proxy.js';
 
 const backend = await startRustBackend();
 after(() => backend.close());
@@ -72,6 +72,27 @@ test('a retry from a device whose clock jumped ahead is identical and loses to a
   assert.equal(a.getComment('negroni'), 'From B');
 });
 
+test('a response that waited while the app was suspended does not backdate edits', async (context) => {
+  const [a, b] = await startSignedInDevices(context, backend);
+  const suspensionMs = 3 * millisecondsInHour;
+  // Both clocks are moved back by suspensionMs until the response is delivered.
+  a.clock.skewMs = -suspensionMs;
+  a.proxy.interceptOnce(isPull, async (forward) => {
+    const body = JSON.parse((await forward()).body);
+    const serverTime = new Date(Date.parse(body.serverTime) - suspensionMs);
+    a.clock.skewMs = 0;
+    return { status: 200, body: JSON.stringify({ ...body, serverTime }) };
+  });
+  await syncDevices(a);
+
+  await b.user.saveComment('negroni', 'From B');
+  await separateEdits();
+  await a.user.saveComment('negroni', 'From A');
+  await syncDevices(a, b);
+
+  assert.equal(b.getComment('negroni'), 'From A');
+});
+
 test('an edit made after the clock is set back still replaces the synced version', async (context) => {
   const [a, b] = await startSignedInDevices(context, backend);
   await b.user.saveComment('negroni', 'First');
@@ -101,6 +122,20 @@ for (const [name, undoingIndex] of [
     }
   });
 }
+
+test('likes made offline with a fast clock keep their order in the journal', async (context) => {
+  const [device] = await startSignedInDevices(context, backend, [
+    { clockSkewMs: 3 * millisecondsInHour },
+  ]);
+  const readEntryIds = async () => (await device.user.readJournalEntries()).map(({ id }) => id);
+  for (let tapCount = 0; tapCount < 10; tapCount += 1)
+    await device.user.addRating('negroni', 'like');
+  const expected = await readEntryIds();
+
+  await syncDevices(device);
+
+  assert.deepEqual(await readEntryIds(), expected);
+});
 
 test('an undo keeps the entry in which another device wrote while offline', async (context) => {
   const [a, b] = await startSignedInDevices(context, backend);

@@ -1,34 +1,7 @@
-// Operations on all of the device's rows: storing a pull, and handing the rows to an account.
-import { millisecondsInDay } from 'date-fns/constants';
-
+// Transfers the device's rows to the account that signs in.
 import { USER_TABLE_NAMES } from '../domain/userTables.js';
 import { clearRatingTaps } from './ratingTapRepository.js';
-import { savePulledRows } from './rowRepository.js';
-import { updateSyncState } from './syncStateRepository.js';
-
-const TOMBSTONE_RETENTION_MS = 90 * millisecondsInDay;
-
-/** Runs `getSql(table)` on each of `tables` and returns the number of changed rows. */
-async function runOnTables(connection, getSql, { tables = USER_TABLE_NAMES, params = [] } = {}) {
-  let changedRowCount = 0;
-  for (const table of tables) {
-    changedRowCount += (await connection.runAsync(getSql(table), params)).changes;
-  }
-  return changedRowCount;
-}
-
-/** Stores a pull response and its cursor; returns the number of changed rows. */
-export async function storePull(connection, response) {
-  // A reset has every row of the account, so it restores each clean row that the server still has.
-  let changedRowCount = response.resetRequired
-    ? await runOnTables(connection, (table) => `DELETE FROM ${table} WHERE dirty = 0`)
-    : 0;
-  for (const table of USER_TABLE_NAMES) {
-    changedRowCount += await savePulledRows(connection, table, response[table]);
-  }
-  await updateSyncState(connection, { pullCursor: response.nextSince });
-  return changedRowCount;
-}
+import { runOnTables } from './rowRepository.js';
 
 /** Counts the records that the user can see; tombstones, unticked rows and settings are not. */
 export async function countVisibleRecords(connection) {
@@ -49,6 +22,11 @@ export async function countVisibleRecords(connection) {
 export async function prepareRowsForMerge(connection) {
   // These undos refer to taps that the new account never had; they would cancel its own taps.
   await connection.runAsync('UPDATE recipeMarks SET likeUndoCount = 0, dislikeUndoCount = 0', []);
+  // The user consents to uploading the visible records, which deleted notes are not.
+  await connection.runAsync(
+    "UPDATE journalEntries SET note = '', foldedNote = '' WHERE deleted = 1",
+    [],
+  );
   return runOnTables(
     connection,
     (table) => `UPDATE ${table} SET dirty = 1, rejectionMessage = NULL`,
@@ -60,15 +38,4 @@ export async function deleteLocalRows(connection, { keepSettings }) {
   await clearRatingTaps(connection);
   const tables = USER_TABLE_NAMES.filter((table) => !keepSettings || table !== 'settings');
   return runOnTables(connection, (table) => `DELETE FROM ${table}`, { tables });
-}
-
-/** Deletes old tombstones, except those that an account has yet to receive. */
-export function purgeTombstones(connection, now) {
-  return runOnTables(
-    connection,
-    (table) =>
-      `DELETE FROM ${table} WHERE deleted = 1 AND updatedAt < ?
-       AND (dirty = 0 OR (SELECT ownerUserId FROM syncState) IS NULL)`,
-    { params: [now - TOMBSTONE_RETENTION_MS] },
-  );
 }

@@ -1,7 +1,7 @@
 // Reads and writes shared by all personal tables. Table and column names come from USER_TABLES
 // or from literals in the calling code; values are always bound parameters.
 import { foldText } from '../domain/search/foldText.js';
-import { USER_TABLES } from '../domain/userTables.js';
+import { USER_TABLE_NAMES, USER_TABLES } from '../domain/userTables.js';
 
 /** Selects rows of `table`; `clauses` is the SQL that follows `FROM table`. */
 export async function selectRows(
@@ -72,4 +72,17 @@ export function saveLocalRows(connection, table, rows) {
 /** Stores the server's rows except where the local row is dirty; returns how many changed. */
 export function savePulledRows(connection, table, rows) {
   return upsertRows(connection, table, rows, { isLocalEdit: false });
+}
+
+/** Runs `getSql(table)` on each of `tables` and returns the number of changed rows. */
+export async function runOnTables(
+  connection,
+  getSql,
+  { tables = USER_TABLE_NAMES, params = [] } = {},
+) {
+  let changedRowCount = 0;
+  for (const table of tables) {
+    changedRowCount += (await connection.runAsync(getSql(table), params)).changes;
+  }
+  return changedRowCount;
 }

@@ -13,6 +13,7 @@ const IN_MEMORY_TABLE_NAMES = [
 /**
  * @typedef {object} RecordChange
  * @property {boolean} isSnapshot True if the change replaces all earlier state.
+ * @property {boolean} [isKeystroke] True for text that is saved as it is typed.
  * @property {Record<string, object[]>} rowsByTable The changed rows. A snapshot has no journal rows.
  * @property {Map<string, boolean>} hasEntryByRecipeId For each recipe whose journal entries
  *   changed, whether it still has one.
@@ -30,8 +31,8 @@ export async function readSnapshot(connection) {
 }
 
 /** Stamps and saves the rows of one edit, and collects them into a RecordChange. */
-function createEditor({ connection, createId, serverTime }) {
-  const change = { isSnapshot: false, rowsByTable: {}, hasEntryByRecipeId: new Map() };
+function createEditor({ connection, createId, serverTime, isKeystroke }) {
+  const change = { isSnapshot: false, isKeystroke, rowsByTable: {}, hasEntryByRecipeId: new Map() };
 
   /** An edit is always later than the version it replaces, whatever the device's clock says. */
   const getEditTime = (storedRow) => Math.max(serverTime, (storedRow?.updatedAt ?? 0) + 1);
@@ -70,11 +71,11 @@ export function createUserRecords({ database, createId, getTime }) {
 
   return {
     /** Runs `task(editor)` in a transaction and returns its result. */
-    editRows: (task) =>
+    editRows: (task, { isKeystroke = false } = {}) =>
       commitChange(async (connection) => {
         const { serverOffsetMs } = await readSyncState(connection);
         const serverTime = getTime() + serverOffsetMs;
-        const editor = createEditor({ connection, createId, serverTime });
+        const editor = createEditor({ connection, createId, serverTime, isKeystroke });
         const result = await task(editor);
         return { result, change: editor.getChange() };
       }),

@@ -11,11 +11,15 @@ describe('a build with no server', () => {
     expect([app.catalog.updateStatus, app.account.syncStatus]).toEqual(['idle', 'idle']);
   });
 
-  test('says so on sign-in and on an update check', async () => {
+  test('says so on sign-in', async () => {
     const app = await launchStores();
     await expect(app.account.requestCode('a@example.com')).rejects.toThrow(
       /not connected to a server/,
     );
+  });
+
+  test('says so on an update check', async () => {
+    const app = await launchStores();
     await app.catalog.checkForUpdate();
     expect(app.catalog.updateMessage).toMatch(/not connected to a server/);
   });

@@ -1,7 +1,7 @@
 import { createApiClient } from '../api/apiClient.js';
-import { purgeTombstones } from '../data/accountRepository.js';
 import { initializeDatabase } from '../data/database.js';
 import { loadPreferences } from '../data/preferences.js';
+import { purgeTombstones } from '../data/tombstoneRepository.js';
 import { createUserRecords, readSnapshot } from '../data/userRecords.js';
 import { createAccountStore } from './accountStore.js';
 import { createCatalogStore } from './catalogStore.js';

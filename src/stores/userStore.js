@@ -65,7 +65,12 @@ export function createUserStore({
 
     toggleFavorite: (recipeId) => toggleMarkField(recipeId, 'favorite'),
     toggleFlag: (recipeId) => toggleMarkField(recipeId, 'flagged'),
-    saveComment: (recipeId, text) => runEdit(markEdits.saveComment, recipeId, text),
+    saveComment: (recipeId, text) =>
+      attemptSave(noticeStore, () =>
+        records.editRows((editor) => markEdits.saveComment(editor, recipeId, text), {
+          isKeystroke: true,
+        }),
+      ),
     addRating: (recipeId, rating) => runEdit(markEdits.addRating, recipeId, rating, getTime()),
     undoRating: (recipeId, rating) => runEdit(markEdits.undoRating, recipeId, rating),
 

@@ -1,4 +1,4 @@
-import { storePull } from '../data/accountRepository.js';
+import { storePull } from '../data/pullRepository.js';
 import {
   acknowledgeBatch,
   countPendingRows,
@@ -6,11 +6,8 @@ import {
   prepareBatch,
 } from '../data/pushRepository.js';
 import { readSyncState, updateSyncState } from '../data/syncStateRepository.js';
-
-/** React Native's AbortSignal has no `throwIfAborted`. */
-export function throwIfAborted(signal) {
-  if (signal.aborted) throw new Error('The operation was aborted');
-}
+import { measureServerOffset, storeServerOffset } from './serverOffset.js';
+import { throwIfAborted } from './throwIfAborted.js';
 
 /**
  * One sync: pushes the pending rows in batches, then pulls. Each transaction first checks `signal`,
@@ -22,21 +19,17 @@ export async function exchangeRows({ api, database, records, getTime, token, sig
     return task(connection);
   };
 
-  // Measured on arrival, the offset errs low by the latency, so it never puts an edit in the future.
-  const addOffset = (response) => ({
-    ...response,
-    serverOffsetMs: response.serverTime - getTime(),
-  });
-
   /**
    * The server would clamp a future time anew on each retry, letting a repeated push beat a later
    * edit. The device's clock may have changed since the last sync, so an empty push gets the time.
    */
   async function lowerFutureTimes() {
-    const { serverTime, serverOffsetMs } = addOffset(await api.pushRows({}, { token, signal }));
+    const { serverTime, offsetBounds } = await measureServerOffset(getTime, () =>
+      api.pushRows({}, { token, signal }),
+    );
     await database.write(
       unlessAborted(async (connection) => {
-        await updateSyncState(connection, { serverOffsetMs });
+        await storeServerOffset(connection, offsetBounds);
         // The extra millisecond keeps an edit later than the stored version that it replaces.
         await lowerEditTimes(connection, serverTime + 1);
       }),
@@ -58,10 +51,12 @@ export async function exchangeRows({ api, database, records, getTime, token, sig
 
   async function pullChangedRows() {
     const { pullCursor } = await database.read(readSyncState);
-    const response = addOffset(await api.pullRows(pullCursor, { token, signal }));
+    const response = await measureServerOffset(getTime, () =>
+      api.pullRows(pullCursor, { token, signal }),
+    );
     await records.writeInBulk(
       unlessAborted(async (connection) => {
-        await updateSyncState(connection, { serverOffsetMs: response.serverOffsetMs });
+        await storeServerOffset(connection, response.offsetBounds);
         return storePull(connection, response);
       }),
     );

@@ -1,7 +1,7 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 
 import { readSyncState, updateSyncState } from '../data/syncStateRepository.js';
-import { throwIfAborted } from './exchangeRows.js';
+import { throwIfAborted } from './throwIfAborted.js';
 
 /** Tokens last 180 days, so a device that syncs at least every 173 days stays signed in. */
 const TOKEN_RENEWAL_AGE_MS = millisecondsInWeek;

@@ -2,14 +2,14 @@ import {
   countVisibleRecords,
   deleteLocalRows,
   prepareRowsForMerge,
-  storePull,
 } from '../data/accountRepository.js';
+import { storePull } from '../data/pullRepository.js';
 import { readSyncState, updateSyncState } from '../data/syncStateRepository.js';
 import { createTaskQueue } from '../data/taskQueue.js';
 import { emailFormSchema } from '../domain/signIn.js';
 import { parseUserInput } from '../domain/userError.js';
-import { throwIfAborted } from './exchangeRows.js';
 import { revokeTokenInBackground } from './sessionToken.js';
+import { throwIfAborted } from './throwIfAborted.js';
 
 const normalizeEmail = (email) => parseUserInput(emailFormSchema, { email }).email;
 

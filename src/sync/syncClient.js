@@ -97,10 +97,11 @@ export async function createSyncClient({ services, api, database, records, onSta
     ]);
   }
 
-  records.subscribe(async () => {
+  records.subscribe(async ({ isKeystroke }) => {
     if (!status.account) return;
+    if (isAutomatic && isKeystroke) scheduler.debounceSync();
     await refreshProgress();
-    if (isAutomatic && status.pendingCount > 0) scheduler.requestSync();
+    if (isAutomatic && !isKeystroke && status.pendingCount > 0) scheduler.requestSync();
   });
 
   return {

@@ -1,5 +1,6 @@
 /** The last delay repeats until a sync succeeds. */
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
+const DEBOUNCE_DELAY_MS = 1_000;
 
 /**
  * Runs one sync at a time and retries failed ones.
@@ -14,6 +15,12 @@ export function createSyncScheduler(attemptSync) {
   let areRetriesEnabled = false;
   let retryTimer = null;
   let retryCount = 0;
+  let debounceTimer = null;
+
+  function cancelDebounce() {
+    clearTimeout(debounceTimer);
+    debounceTimer = null;
+  }
 
   function resetRetries() {
     clearTimeout(retryTimer);
@@ -44,6 +51,7 @@ export function createSyncScheduler(attemptSync) {
 
   /** Requests made during a sync share one further sync. Resolves when none is left to run. */
   function requestSync() {
+    cancelDebounce();
     isRunRequested = true;
     activeRun ??= runWhileRequested();
     return activeRun;
@@ -51,7 +59,16 @@ export function createSyncScheduler(attemptSync) {
 
   return {
     requestSync,
-    abortSync: () => abortController?.abort(),
+    /** Syncs DEBOUNCE_DELAY_MS after the last call, unless `requestSync` is called first. */
+    debounceSync() {
+      cancelDebounce();
+      debounceTimer = setTimeout(requestSync, DEBOUNCE_DELAY_MS);
+    },
+    hasDebouncedSync: () => debounceTimer !== null,
+    abortSync() {
+      cancelDebounce();
+      abortController?.abort();
+    },
     setRetriesEnabled(isEnabled) {
       areRetriesEnabled = isEnabled;
       resetRetries();

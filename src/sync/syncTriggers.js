@@ -11,12 +11,18 @@ export function startSyncTriggers({ services, api, scheduler }) {
   let isConnected = true;
   let disconnectLiveUpdates = null;
 
+  /** The server also announces this device's own pushes, which would defeat the debounce. */
+  function handleLiveUpdate() {
+    if (!scheduler.hasDebouncedSync()) scheduler.requestSync();
+  }
+
   /** Replaces the socket even if it looks open: one can die silently when the network changes. */
   function applyConditions() {
     disconnectLiveUpdates?.();
     disconnectLiveUpdates =
-      isActive && isConnected ? connectLiveUpdates(openSocket, scheduler.requestSync) : null;
-    if (isActive) scheduler.requestSync();
+      isActive && isConnected ? connectLiveUpdates(openSocket, handleLiveUpdate) : null;
+    // The debounce timer may not fire in the background.
+    if (isActive || scheduler.hasDebouncedSync()) scheduler.requestSync();
   }
 
   const unsubscribeNetwork = network.subscribe((state) => {

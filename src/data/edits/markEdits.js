@@ -34,10 +34,12 @@ export async function addRating(editor, recipeId, rating, tapTime) {
   const { storedMark, mark } = await readMark(connection, recipeId);
   await editor.saveRow('recipeMarks', storedMark, incrementRating(mark, rating));
 
+  // The server lowers every future time in a push to one value, which would lose the taps' order.
+  const entryTime = Math.min(tapTime, editor.getEditTime(null));
   const entry = await editor.saveRow('journalEntries', null, {
     id: toTapEntryId(editor.createId()),
     recipeId,
-    occurredAt: await findUnusedEntryTime(connection, recipeId, tapTime),
+    occurredAt: await findUnusedEntryTime(connection, recipeId, entryTime),
     note: '',
     rating,
   });
