@@ -6,7 +6,7 @@ import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { AppContext, useSettingsStore } from './hooks/useStores.js';
+import { AppContext, useServices, useSettingsStore } from './hooks/useStores.js';
 import { AppNavigator } from './navigation/AppNavigator.js';
 import { FailureScreen } from './screens/FailureScreen.js';
 import { createStores } from './stores/createStores.js';
@@ -56,6 +56,12 @@ function Startup({ services }) {
 
 function ThemedNavigator() {
   const appearance = useSettingsStore((state) => state.appearance);
+  const { setNativeAppearance } = useServices();
+
+  useEffect(() => {
+    setNativeAppearance(appearance);
+  }, [setNativeAppearance, appearance]);
+
   return (
     <ThemeProvider appearance={appearance}>
       <AppNavigator />

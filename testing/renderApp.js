@@ -15,7 +15,12 @@ export function createScreenServices(overrides) {
     shareJsonFile: jest.fn(async () => {}),
     pickFile: jest.fn(),
   };
-  return createTestServices({ release: buildScreenRelease(), sharing, ...overrides });
+  return createTestServices({
+    release: buildScreenRelease(),
+    sharing,
+    setNativeAppearance: jest.fn(),
+    ...overrides,
+  });
 }
 
 /** Launches the whole app on real SQLite. `prepare(userStore state)` first stores earlier edits. */

@@ -1,7 +1,9 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const phoneConfig = require('../../metro.config.cjs');
 
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 config.watchFolders.push(path.resolve(__dirname, '../..'));
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');

@@ -17,6 +17,10 @@ export function openLiveSocket() {
   return socket;
 }
 
+export function setNativeAppearance(appearance) {
+  document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+}
+
 export const tokenStore = {
   readToken: async () => localStorage.getItem('token'),
   writeToken: async (token) => localStorage.setItem('token', token),

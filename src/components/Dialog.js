@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 
 import { useOverlay } from '../hooks/useOverlays.js';
@@ -6,16 +6,26 @@ import { RADII } from '../theme/metrics.js';
 import { Button } from './Button.js';
 import { Text } from './Text.js';
 
+const MAX_WIDTH = 440;
+
 /** Open for as long as it is mounted. With `hasInput` it stands at the top, above the keyboard. */
 export function Dialog({ title, message, actions, hasInput = false, onDismiss, children }) {
+  const { width, height } = useWindowDimensions();
   useOverlay();
+  // On iOS, Paper applies `width` and `maxWidth` to different views, so both are computed here.
+  const dialogWidth = Math.min(MAX_WIDTH, width * 0.9);
   return (
     <Portal>
-      <PaperDialog visible onDismiss={onDismiss} style={[styles.dialog, hasInput && styles.atTop]}>
+      <PaperDialog
+        visible
+        onDismiss={onDismiss}
+        style={[styles.dialog, { width: dialogWidth }, hasInput && styles.atTop]}
+      >
         <ScrollView
           role="dialog"
           aria-label={title}
           keyboardShouldPersistTaps="handled"
+          style={{ maxHeight: height * 0.7 }}
           contentContainerStyle={styles.content}
         >
           <Text role="heading" variant="subtitle">
@@ -53,9 +63,6 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: {
-    width: '90%',
-    maxWidth: 440,
-    maxHeight: '90%',
     alignSelf: 'center',
     borderRadius: RADII.pill,
   },

@@ -30,7 +30,6 @@ export function TextField({ label, errorMessage, multiline = false, ...props }) 
         aria-label={label}
         multiline={multiline}
         placeholderTextColor={theme.colors.secondaryText}
-        keyboardAppearance={theme.dark ? 'dark' : 'light'}
         style={[
           styles.box,
           styles.input,

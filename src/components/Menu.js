@@ -12,7 +12,14 @@ export function Menu({ items, renderAnchor }) {
   const anchor = renderAnchor(() => setIsOpen(true));
   if (!isOpen) return anchor;
   return (
-    <PaperMenu visible anchor={anchor} anchorPosition="bottom" onDismiss={() => setIsOpen(false)}>
+    <PaperMenu
+      visible
+      // In an edge-to-edge window the anchor's position already includes the status bar.
+      statusBarHeight={0}
+      anchor={anchor}
+      anchorPosition="bottom"
+      onDismiss={() => setIsOpen(false)}
+    >
       {items.map(({ label, icon, onPress }) => (
         <PaperMenu.Item
           key={label}

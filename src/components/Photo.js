@@ -20,7 +20,13 @@ export function Thumbnail({ subject: { photoKey, name }, style }) {
   return (
     <View aria-hidden style={[styles.frame, style ?? styles.thumbnail]}>
       {source && (
-        <Image source={source} recyclingKey={photoKey} accessible={false} style={styles.image} />
+        <Image
+          source={source}
+          recyclingKey={photoKey}
+          cachePolicy="memory"
+          accessible={false}
+          style={styles.image}
+        />
       )}
       {source === null && (
         <Text
@@ -69,6 +75,7 @@ export function Photo({ subject: { photoKey, name }, size }) {
             source={uri}
             placeholder={thumbnail}
             placeholderContentFit="cover"
+            cachePolicy="memory"
             style={styles.image}
           />
         </View>

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ROW_GUTTER } from '../theme/metrics.js';
 import { EmptyState } from './EmptyState.js';
+import { RecyclingList } from './RecyclingList.js';
 import { Row } from './Row.js';
 import { SearchField } from './SearchField.js';
 import { Sheet } from './Sheet.js';
@@ -32,11 +32,9 @@ export function PickerSheet({ title, searchLabel, findItems, describeItem, onPic
       <View style={styles.search}>
         <SearchField label={searchLabel} value={searchText} onChangeText={changeSearchText} />
       </View>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={findItems(searchText)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <Row {...describeItem(item)} onPress={() => pickItem(item)} />}
         ListEmptyComponent={
           <EmptyState

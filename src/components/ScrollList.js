@@ -1,20 +1,24 @@
-import { FlashList } from '@shopify/flash-list';
-import { useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard, ScrollView } from 'react-native';
+import {
+  useCallback,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 
 import { useListState } from '../hooks/useListState.js';
 import { usePane } from '../hooks/usePane.js';
 import { useListStateStore } from '../hooks/useStores.js';
 import { createStyles } from '../theme/createStyles.js';
 import { GUTTER } from '../theme/metrics.js';
+import { Page } from './Page.js';
+import { RecyclingList } from './RecyclingList.js';
 import { Text } from './Text.js';
 
-const SCROLL_PROPS = {
-  keyboardShouldPersistTaps: 'handled',
-  onScrollBeginDrag: () => Keyboard.dismiss(),
-};
-// FlashList would otherwise follow a row to its position in the next search result.
-const NO_SCROLL_ANCHORING = { disabled: true };
+const DRAW_DISTANCE = 250;
+// Each keystroke replaces the rows, so few are rendered ahead of the viewport.
+const SEARCH_DRAW_DISTANCE = 50;
 
 const isSectionTitle = (cell) => typeof cell === 'string';
 const getCellType = (cell) => (isSectionTitle(cell) ? 'title' : 'item');
@@ -42,14 +46,13 @@ function insertSectionTitles(items, getSectionTitle) {
  * `ref` exposes `scrollToSection(title)`.
  */
 export function ScrollList({ items, emptyState, ...props }) {
-  const styles = useStyles();
   if (items.length > 0) return <FilledList items={items} {...props} />;
   return (
-    <ScrollView {...SCROLL_PROPS} contentContainerStyle={styles.emptyContent}>
+    <Page>
       {props.header}
       {emptyState}
       {props.footer}
-    </ScrollView>
+    </Page>
   );
 }
 
@@ -91,44 +94,45 @@ function FilledList({
     scrollToSection: (title) => listRef.current.scrollToIndex({ index: cells.indexOf(title) }),
   }));
 
-  function renderCell({ item: cell, index, target }) {
-    const isStickyCopy = target === 'StickyHeader';
-    // After the data changes, FlashList's sticky index can point at an item.
-    if (!isSectionTitle(cell)) return isStickyCopy ? null : renderItem(cell, index);
-    return (
-      <Text
-        role="heading"
-        aria-hidden={isStickyCopy}
-        variant="badge"
-        color="secondaryText"
-        style={styles.sectionTitle}
-      >
-        {cell}
-      </Text>
-    );
-  }
+  const renderCell = useCallback(
+    ({ item: cell, index, target }) => {
+      const isStickyCopy = target === 'StickyHeader';
+      // After the data changes, FlashList's sticky index can point at an item.
+      if (!isSectionTitle(cell)) return isStickyCopy ? null : renderItem(cell, index);
+      return (
+        <Text
+          role="heading"
+          aria-hidden={isStickyCopy}
+          variant="badge"
+          color="secondaryText"
+          style={styles.sectionTitle}
+        >
+          {cell}
+        </Text>
+      );
+    },
+    [renderItem, styles],
+  );
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       testID="list"
       data={cells}
       getItemType={getCellType}
       keyExtractor={(cell) => (isSectionTitle(cell) ? `title:${cell}` : getKey(cell))}
       renderItem={renderCell}
+      drawDistance={listState.searchText === '' ? DRAW_DISTANCE : SEARCH_DRAW_DISTANCE}
       stickyHeaderIndices={titleIndexes}
       initialScrollIndex={restoredIndex > 0 ? restoredIndex : undefined}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       onScroll={saveScrollIndex}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      {...SCROLL_PROPS}
       {...props}
     />
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  emptyContent: { flexGrow: 1 },
   sectionTitle: { paddingHorizontal: GUTTER, paddingVertical: 6, backgroundColor: colors.surface },
 }));

@@ -19,7 +19,6 @@ export function SearchField({ label, value, onChangeText, ...props }) {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={theme.colors.secondaryText}
-        keyboardAppearance={theme.dark ? 'dark' : 'light'}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -32,6 +32,7 @@ export function Tabs() {
         headerShown: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,
       }}
@@ -60,6 +61,14 @@ export function Tabs() {
 }
 
 const useStyles = createStyles((colors) => ({
-  label: { fontFamily: FONT_FAMILIES.regular, fontWeight: 'normal', fontSize: 11, lineHeight: 15 },
+  // The negative margin takes the item's padding, so that "Ingredients" fits at 320 dp.
+  label: {
+    marginHorizontal: -5,
+    maxWidth: 120,
+    fontFamily: FONT_FAMILIES.regular,
+    fontWeight: 'normal',
+    fontSize: 11,
+    lineHeight: 15,
+  },
   badge: { top: 0, minWidth: 10, height: 10, borderRadius: 5, backgroundColor: colors.primary },
 }));

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytes } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import appConfig from '../../app.json';
@@ -40,6 +40,9 @@ export function createDeviceServices() {
     // React Native's WebSocket takes headers as a third argument.
     openLiveSocket: (url, token) =>
       new WebSocket(url, null, { headers: { Authorization: `Bearer ${token}` } }),
+    // Keyboards and share sheets follow this.
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     downloadText,
     network,
     photoFiles,

@@ -26,6 +26,7 @@ export function FiltersSheet({ listState, scope, onApply, onDismiss }) {
   const index = useCatalogIndex();
   const userState = useUserState();
   const [filters, setFilters] = useState(listState.filters);
+  const [isSliding, setIsSliding] = useState(false);
   const query = useMemo(
     () => applyScope({ ...listState, filters }, scope),
     [listState, filters, scope],
@@ -41,7 +42,7 @@ export function FiltersSheet({ listState, scope, onApply, onDismiss }) {
 
   return (
     <Sheet title="Filters" onDismiss={onDismiss}>
-      <Page>
+      <Page scrollEnabled={!isSliding}>
         <ToggleFilters draft={draft} />
         <ValueFilter
           draft={draft}
@@ -50,7 +51,9 @@ export function FiltersSheet({ listState, scope, onApply, onDismiss }) {
           getColor={getCategoryColor}
         />
         <ValueFilter draft={draft} group="types" title="Type" />
-        {draft.isEditable('yearRange') && <YearFilter draft={draft} />}
+        {draft.isEditable('yearRange') && (
+          <YearFilter draft={draft} onSlidingChange={setIsSliding} />
+        )}
         <ValueFilter
           draft={draft}
           group="bookStatuses"

@@ -6,6 +6,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { SearchField } from '../../components/SearchField.js';
 import { Text } from '../../components/Text.js';
 import { listAppliedFilters } from '../../domain/filters.js';
+import { getSearchIndex } from '../../domain/search/searchIndex.js';
 import { useListState } from '../../hooks/useListState.js';
 import { useCatalogIndex } from '../../hooks/useStores.js';
 import { createStyles } from '../../theme/createStyles.js';
@@ -29,6 +30,11 @@ export function SearchHeader({ label, scope, onBack, onChangeText, children }) {
     const subscription = Keyboard.addListener('keyboardDidHide', () => setIsTyping(false));
     return () => subscription.remove();
   }, []);
+
+  // Builds the search index while the keyboard opens, ahead of the first keystroke.
+  useEffect(() => {
+    if (isTyping) getSearchIndex(index);
+  }, [isTyping, index]);
 
   function applyFilters(filters) {
     updateListState({ filters });

@@ -15,7 +15,7 @@ const THUMB_SIZE = 24;
 const YEAR_LENGTH = 4;
 
 /** A two-thumb slider over the drinks per decade, with both years also typed. */
-export function YearFilter({ draft: { filters, setFilters, facets } }) {
+export function YearFilter({ draft: { filters, setFilters, facets }, onSlidingChange }) {
   const { colors } = useTheme();
   const bounds = getYearBounds(useServices().getTime());
   const range = filters.yearRange ?? bounds;
@@ -47,6 +47,8 @@ export function YearFilter({ draft: { filters, setFilters, facets } }) {
           thumbTintColor={colors.primary}
           inboundColor={colors.primary}
           outboundColor={colors.divider}
+          onSlidingStart={() => onSlidingChange(true)}
+          onSlidingComplete={() => onSlidingChange(false)}
           onValueChange={([from, to]) => setRange(from, to)}
           style={styles.slider}
           // Screen readers use the two fields, which have names; the thumbs have none.

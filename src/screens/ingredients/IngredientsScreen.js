@@ -54,7 +54,15 @@ function IngredientList({ view, searchText, updateListState }) {
   const index = useCatalogIndex();
   const stockedIds = useStockedIds();
   const [toggledIds, setToggledIds] = useVisitState(NO_IDS);
-  const recordToggle = useCallback((id) => setToggledIds((ids) => [...ids, id]), [setToggledIds]);
+  const renderIngredient = useCallback(
+    (ingredient) => (
+      <IngredientRow
+        ingredient={ingredient}
+        onToggle={(id) => setToggledIds((ids) => [...ids, id])}
+      />
+    ),
+    [setToggledIds],
+  );
 
   const matches = useMemo(() => queryIngredients(index, { searchText }), [index, searchText]);
   const ingredients = useMemo(() => {
@@ -78,9 +86,7 @@ function IngredientList({ view, searchText, updateListState }) {
       <ScrollList
         items={ingredients}
         getSectionTitle={getCategory}
-        renderItem={(ingredient) => (
-          <IngredientRow ingredient={ingredient} onToggle={recordToggle} />
-        )}
+        renderItem={renderIngredient}
         emptyState={
           <EmptyState
             icon={isShelfEmpty ? 'bottle-wine-outline' : 'magnify'}

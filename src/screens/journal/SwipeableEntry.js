@@ -21,14 +21,14 @@ export const SwipeableEntry = memo(function SwipeableEntry({ entry }) {
   const isSwipingRef = useRef(false);
 
   async function finishSwipe() {
-    await deleteEntry(entry.id);
-    // The list recycles this row for another entry.
-    swipeableRef.current?.reset();
+    if (!(await deleteEntry(entry.id))) swipeableRef.current?.close();
     isSwipingRef.current = false;
   }
 
   return (
     <ReanimatedSwipeable
+      // The list recycles this row; the next entry must not inherit its open state.
+      key={entry.id}
       ref={swipeableRef}
       renderRightActions={() => (
         <View aria-hidden style={styles.action}>

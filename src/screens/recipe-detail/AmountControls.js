@@ -5,7 +5,7 @@ import { Text } from '../../components/Text.js';
 import { UnitControl } from '../../components/UnitControl.js';
 import { formatCount } from '../../domain/recipeText.js';
 import { createStyles } from '../../theme/createStyles.js';
-import { GUTTER, RADII } from '../../theme/metrics.js';
+import { RADII, ROW_GUTTER } from '../../theme/metrics.js';
 
 const MAX_SERVINGS = 12;
 
@@ -22,7 +22,7 @@ export function AmountControls({ servings, onChangeServings }) {
           disabled={servings === 1}
           onPress={() => onChangeServings(servings - 1)}
         />
-        <Text variant="detail" aria-live="polite">
+        <Text variant="detail" aria-live="polite" style={styles.count}>
           {formatCount(servings, 'drink')}
         </Text>
         <IconButton
@@ -39,13 +39,15 @@ export function AmountControls({ servings, onChangeServings }) {
 
 const useStyles = createStyles((colors) => ({
   controls: {
-    paddingHorizontal: GUTTER,
+    paddingHorizontal: ROW_GUTTER,
     paddingVertical: 12,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     rowGap: 8,
   },
+  // Overlaps the buttons' padding, so that both controls share one line from 360 dp.
+  count: { minWidth: 62, marginHorizontal: -13, textAlign: 'center', pointerEvents: 'none' },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import { EmptyState } from '../../components/EmptyState.js';
 import { Page } from '../../components/Page.js';
@@ -20,6 +20,8 @@ export function RecipeScreen({ id }) {
   const isFocused = useIsFocused();
   const recordRecipeView = useSettingsStore((state) => state.recordRecipeView);
   const [servings, setServings] = useState(1);
+  // The notes start below the viewport, so they render after the recipe is painted.
+  const showsNotes = useDeferredValue(true, false);
   const recipe = index.recipesById.get(id);
 
   useEffect(() => {
@@ -40,7 +42,7 @@ export function RecipeScreen({ id }) {
             message={`${index.retiredRecipesById.get(id)?.name ?? 'This drink'} is not in the current catalog. Your notes on it are kept.`}
           />
         )}
-        <PersonalNotes recipeId={id} />
+        {showsNotes && <PersonalNotes recipeId={id} />}
       </Page>
     </Screen>
   );

@@ -16,6 +16,16 @@ export function RecipeList({ scope, hasDescriptions = false, ...listProps }) {
   const index = useCatalogIndex();
   const { recipes, correctedText, sort, searchText } = useRecipeQuery(scope);
   const getTitle = useCallback((recipe) => getSectionTitle(recipe, sort.key), [sort.key]);
+  const renderRecipe = useCallback(
+    (recipe) => (
+      <RecipeRow
+        recipe={recipe}
+        note={describeMatch(index, recipe, searchText)}
+        description={hasDescriptions ? recipe.description : null}
+      />
+    ),
+    [index, searchText, hasDescriptions],
+  );
   return (
     <>
       <ListToolbar summary={formatCount(recipes.length, 'recipe')} correctedText={correctedText}>
@@ -24,13 +34,7 @@ export function RecipeList({ scope, hasDescriptions = false, ...listProps }) {
       <ScrollList
         items={recipes}
         getSectionTitle={getTitle}
-        renderItem={(recipe) => (
-          <RecipeRow
-            recipe={recipe}
-            note={describeMatch(index, recipe, searchText)}
-            description={hasDescriptions ? recipe.description : null}
-          />
-        )}
+        renderItem={renderRecipe}
         emptyState={<NoMatches scope={scope} />}
         {...listProps}
       />

@@ -1,11 +1,14 @@
 import { Screen } from '../../components/Screen.js';
 import { TopTabs } from '../../components/TopTabs.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useListState } from '../../hooks/useListState.js';
 import { SearchHeader } from '../filters/SearchHeader.js';
 import { CreatorsView } from './CreatorsView.js';
 import { RecipeList } from './RecipeList.js';
 import { SpiritsView, TypesView } from './TileViews.js';
 import { TimelineView } from './TimelineView.js';
+
+const LONG_LABEL_MIN_WIDTH = 385;
 
 const VIEWS = {
   all: { label: 'All', View: RecipeList },
@@ -17,7 +20,11 @@ const VIEWS = {
 
 export function RecipesScreen() {
   const [{ view = 'all' }, updateListState] = useListState();
-  const { View, hasTiles, searchLabel = 'Drink, ingredient, creator, year' } = VIEWS[view];
+  const defaultLabel =
+    useLayout().listWidth < LONG_LABEL_MIN_WIDTH
+      ? 'Drink or ingredient'
+      : 'Drink, ingredient, creator, year';
+  const { View, hasTiles, searchLabel = defaultLabel } = VIEWS[view];
   return (
     <Screen>
       <SearchHeader
