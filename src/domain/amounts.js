@@ -76,7 +76,7 @@ function formatDecimalVolume(amountMl, unit) {
   return `${stepCount === 0 ? '<' : ''}${digits} ${unit}`;
 }
 
-function formatCount(quantity, countUnit) {
+function formatCountAmount(quantity, countUnit) {
   if (countUnit === 'gram') return `${formatDecimal(quantity)} g`;
   if (countUnit === 'whole') return formatFraction(quantity);
   const isPlural = quantity >= 1 + FRACTION_TOLERANCE;
@@ -93,5 +93,5 @@ export function formatAmount(line, unit, servings = 1) {
       ? formatOunces(line.amountMl, servings)
       : formatDecimalVolume(line.amountMl * servings, unit);
   }
-  return line.countQty ? formatCount(line.countQty * servings, line.countUnit) : '';
+  return line.countQty ? formatCountAmount(line.countQty * servings, line.countUnit) : '';
 }

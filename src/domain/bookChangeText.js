@@ -65,10 +65,14 @@ export function describeBookChange(change, { ingredientsById, unit, servings = 1
   }
 }
 
+/** Formats one result of `compareWithBook` as "Lime juice: ¾ oz → 1 oz". */
+export function formatBookChange(change, options) {
+  const { label, printedText, currentText } = describeBookChange(change, options);
+  return `${label}: ${printedText} → ${currentText}`;
+}
+
 function formatRevision({ name, bookEntry, bookChanges }, options) {
-  const changeTexts = bookChanges
-    .map((change) => describeBookChange(change, options))
-    .map(({ label, printedText, currentText }) => `• ${label}: ${printedText} → ${currentText}`);
+  const changeTexts = bookChanges.map((change) => `• ${formatBookChange(change, options)}`);
   return [`Page ${bookEntry.pageNumber}: ${name}`, ...changeTexts, bookEntry.changeNote]
     .filter(Boolean)
     .join('\n');

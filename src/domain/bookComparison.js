@@ -55,10 +55,15 @@ function hasSameAmount(printedLine, currentLine) {
   );
 }
 
+function hasBlankPrintedAmount(printedLine) {
+  return getMeasure(printedLine) === 'none' && !printedLine.note;
+}
+
 // Closest match first, so that an ingredient on two lines pairs each line with its counterpart.
 const PAIRING_RULES = [
   { kind: 'unchanged', predicates: [hasSameIngredient, hasSameAmount, hasSameNote] },
   { kind: 'unchanged', predicates: [hasSameIngredient, hasSameAmount] },
+  { kind: 'unchanged', predicates: [hasSameIngredient, hasBlankPrintedAmount] },
   { kind: 'amount', predicates: [hasSameIngredient, hasSameNote] },
   { kind: 'amount', predicates: [hasSameIngredient] },
   { kind: 'replaced', predicates: [hasSameAmount] },

@@ -51,6 +51,10 @@ describe('lines', () => {
     expect(compareLines([createLine('lime', 20)], [lime])).toMatchObject([{ kind: 'amount' }]);
   });
 
+  test('a blank printed amount is not compared', () => {
+    expect(compareLines([createLine('lime', null)], [lime])).toEqual([]);
+  });
+
   test('a changed count unit is a changed amount', () => {
     expect(compareLines([bitters], [{ ...bitters, countUnit: 'drop' }])).toMatchObject([
       { kind: 'amount' },
@@ -192,6 +196,8 @@ describe('properties', () => {
     ['replaced', { ingredientId: 'mezcal' }],
   ])('one edited line gives exactly one "%s" change', (kind, fields) => {
     assertEditProperty(([printedLine, ...otherLines]) => {
+      const isAmountPrinted = printedLine.amountMl || printedLine.countQty || printedLine.note;
+      fc.pre(kind !== 'amount' || Boolean(isAmountPrinted));
       const currentLine = { ...printedLine, ...fields };
       return {
         recipe: createRecipe([currentLine, ...otherLines]),

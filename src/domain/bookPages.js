@@ -1,5 +1,5 @@
 import { listFilterConditions } from './filterConditions.js';
-import { getPrintedRecipes } from './printedRecipes.js';
+import { getBookCandidates } from './search/bookCandidates.js';
 import { formatSearchText, parseSearchText } from './search/parseSearchText.js';
 import { runSearch } from './search/searchRecipes.js';
 
@@ -20,7 +20,7 @@ export function isPageSearch(searchText) {
  */
 export function listBookPages(index, { searchText = '', filters } = {}, userState) {
   const { page, ...query } = parseSearchText(toBookSearchText(searchText));
-  const search = runSearch(index, getPrintedRecipes(index), { ...query, page: null });
+  const search = runSearch(index, getBookCandidates(index), { ...query, page: null });
   const correctedText = search.correctedText && formatSearchText({ ...search.query, page });
   const conditions = listFilterConditions(index, filters, userState);
   const isFiltered = conditions.length > 0 || search.exclusions.length > 0;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { sortByKey } from './collections.js';
 import { sortByPosition } from './ordering.js';
 import { cleanText, createTextSchema, MAX_LIST_NAME_LENGTH } from './text.js';
 
@@ -30,7 +31,7 @@ function assignDisplayNames(listRows) {
   const storedKeys = new Set(listRows.map((list) => getNameKey(list.name)));
   const assignedKeys = new Set();
   const displayNames = new Map();
-  for (const { id, name } of [...listRows].sort((a, b) => (a.id < b.id ? -1 : 1))) {
+  for (const { id, name } of sortByKey(listRows, (list) => list.id)) {
     const isTaken = (candidate) =>
       assignedKeys.has(getNameKey(candidate)) ||
       (candidate !== name && storedKeys.has(getNameKey(candidate)));

@@ -1,15 +1,13 @@
+import { sortByKey } from './collections.js';
+
 // Positions are spaced apart so that a move normally rewrites one row. Every rewritten row
 // competes, by last-write-wins, with edits to it on other devices.
 const POSITION_GAP = 1024;
 
-/** Orders strings by code unit, so the result does not depend on the device's locale. */
-function compareIds(first, second) {
-  return Number(first > second) - Number(first < second);
-}
-
 /** Returns `rows` ordered by the integer `field`; equal positions are ordered by id. */
 export function sortByPosition(rows, field) {
-  return [...rows].sort((a, b) => a[field] - b[field] || compareIds(a.id, b.id));
+  const rowsInIdOrder = sortByKey(rows, ({ id }) => id);
+  return sortByKey(rowsInIdOrder, (row) => row[field]);
 }
 
 export function getNextPosition(rows, field) {

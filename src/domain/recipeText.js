@@ -29,7 +29,7 @@ export function formatMissingIngredients(index, missingIds) {
   return `Missing: ${missingIds.map((id) => formatIngredientInSentence(index, id)).join(', ')}`;
 }
 
-export function formatRecipeNames(recipes) {
+function formatRecipeNames(recipes) {
   return recipes.map(({ name }) => name).join(', ');
 }
 

@@ -68,3 +68,8 @@ test.each([
 ])('%j is not an exclusion', (searchText, expected) => {
   expect(searchNames(index, searchText)).toEqual(expected);
 });
+
+test.each(['Not Rum Punch', 'Without Sugar'])('the drink %j is found by its name', (name) => {
+  const nameIndex = buildIndex({ recipes: [{ name, lines: ['rum', 'sugar'] }] });
+  expect(searchNames(nameIndex, name)).toEqual([name]);
+});

@@ -8,6 +8,9 @@ export const MAX_WORD_COUNT = 14;
 
 const PAGE_PATTERN = new RegExp(`(?:^|[\\s,(])(?:${PAGE_KEYWORDS.join('|')})\\.?\\s*(\\d{1,4})\\b`);
 
+// The app shows an approximate year as "c. 1919".
+const CIRCA_PATTERN = /(^|\s)(?:c|ca|circa)\.?\s*(?=[12]\d\d)/g;
+
 // Tried in order; each takes its matches out of the text.
 const DATE_FORMATS = [
   {
@@ -34,7 +37,7 @@ const DATE_FORMATS = [
  */
 export function parseSearchText(searchText) {
   let text = searchText.trimStart().slice(0, MAX_SEARCH_LENGTH).toLowerCase();
-  text = text.replace(/(\d)['’]s/g, '$1s');
+  text = text.replace(/(\d)['’]s/g, '$1s').replace(CIRCA_PATTERN, '$1');
 
   const pageMatch = PAGE_PATTERN.exec(text);
   const page = pageMatch && { text: `page ${pageMatch[1]}`, number: Number(pageMatch[1]) };

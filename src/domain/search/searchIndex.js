@@ -2,7 +2,7 @@ import memoizeOne from 'memoize-one';
 import { groupByKeys } from '../collections.js';
 import { listLineIngredientIds } from '../ingredientIndex.js';
 import { listSelfAndAncestors } from '../ingredientStyles.js';
-import { getPrintedRecipes } from '../printedRecipes.js';
+import { getBookCandidates } from './bookCandidates.js';
 import { foldText } from './foldText.js';
 import { listPhraseVariants } from './synonyms.js';
 
@@ -36,10 +36,15 @@ export function findByWord(vocabulary, word) {
   return vocabulary.get(word[0])?.find((item) => item.word === word)?.attributes ?? [];
 }
 
+/** Whether one of `phrases` contains `text` at the start of a word. */
+export function hasWordPrefix(phrases, text) {
+  return phrases.some((phrase) => ` ${phrase}`.includes(` ${text}`));
+}
+
 function listAttributes(index) {
   const { ingredientsById } = index;
   const creatorsByName = new Map(index.creators.map((creator) => [creator.name, creator]));
-  const recipes = [...new Set([...index.recipes, ...getPrintedRecipes(index)])];
+  const recipes = [...new Set([...index.recipes, ...getBookCandidates(index)])];
 
   function indexField(field, getValues, getTexts = (value) => [String(value)]) {
     return [...groupByKeys(recipes, getValues)]

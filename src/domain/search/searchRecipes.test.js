@@ -68,6 +68,28 @@ describe('fields', () => {
     expect(searchNames(surnameIndex, 'ross')).toEqual(['Penicillin', 'Rossini', 'Spritz']);
   });
 
+  test.each([
+    ['ada cole', 'Hanky Panky'],
+    ['honey mix', 'Gold Rush'],
+  ])(
+    '%j finds %s, although its last word is the surname of another creator',
+    (searchText, name) => {
+      const surnameIndex = buildIndex({
+        recipes: [
+          { name: 'Hanky Panky', creator: 'Ada Coleman' },
+          { name: 'Bitter Giuseppe', creator: 'Stephen Cole' },
+          { name: 'Gold Rush', lines: ['honey-syrup'] },
+          { name: 'Tia Mia', creator: 'Ivy Mix' },
+        ],
+        ingredients: [{ id: 'honey-syrup', aliases: ['Honey mix'] }],
+      });
+      expect(queryRecipes(surnameIndex, { searchText })).toMatchObject({
+        recipes: [{ name }],
+        correctedText: null,
+      });
+    },
+  );
+
   test('a drink that is only in the book is not listed', () => {
     expect(searchNames(index, 'lost weekend')).toEqual([]);
   });
@@ -99,6 +121,7 @@ describe('words', () => {
     ['oldf', 'Old-Fashioned'],
     ['20th century', 'Twentieth Century'],
     ['zombies', 'Zombie'],
+    ['fizzes', 'Ramos Gin Fizz'],
     ['the rum one with ginger', "Dark 'n' Stormy"],
     ['lime and pineapple', 'Hotel Nacional'],
   ])('%j finds only %s, uncorrected', (searchText, name) => {
@@ -140,6 +163,8 @@ describe('dates and pages', () => {
     ['after 2000', ['Trinidad Sour']],
     ['after 1933 before 1937', ['Zombie']],
     ['1935', []],
+    ['c. 1934', ['Zombie']],
+    ['rum circa 1934', ['Zombie']],
     ['p 64', ['Daiquiri']],
     ['p 6', ['Hotel Nacional']],
     ['p 65', []],

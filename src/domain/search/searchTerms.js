@@ -1,6 +1,6 @@
 import { resolveExclusion } from './exclusions.js';
 import { CONJUNCTIONS, EXCLUSION_KEYWORDS, PLACEHOLDER_NOUNS, STOP_WORDS } from './keywords.js';
-import { findByWord, getSearchIndex } from './searchIndex.js';
+import { findByWord, getSearchIndex, hasWordPrefix } from './searchIndex.js';
 import { resolveTerm } from './wordMatches.js';
 
 /**
@@ -17,8 +17,10 @@ export function resolveWords(index, { words, isLastWordComplete }) {
     const word = nextWords.shift();
     const [nextWord] = nextWords;
     const isNegation =
-      EXCLUSION_KEYWORDS.includes(word) || (exclusion !== null && CONJUNCTIONS.includes(word));
-    const isLiteralNo = isNegation && followsNoInCatalog(index, nextWord);
+      (EXCLUSION_KEYWORDS.includes(word) && !isCatalogPhrase(index, word, nextWord)) ||
+      (exclusion !== null && CONJUNCTIONS.includes(word));
+    // "without alcohol" means the base spirit "No alcohol".
+    const isLiteralNo = isNegation && isCatalogPhrase(index, 'no', nextWord);
     exclusion = isNegation && !isLiteralNo ? resolveExclusion(index, nextWords) : null;
 
     if (exclusion) {
@@ -32,11 +34,11 @@ export function resolveWords(index, { words, isLastWordComplete }) {
   return { terms, exclusions, hasUnresolvedNegation };
 }
 
-/** True for the "2" of "Corpse Reviver No. 2" and the "alcohol" of "No alcohol". */
-function followsNoInCatalog(index, word) {
-  if (word === undefined) return false;
-  return findByWord(getSearchIndex(index).vocabulary, 'no').some(({ phrases }) =>
-    phrases.some((phrase) => ` ${phrase}`.includes(` no ${word}`)),
+/** Whether a name in the catalog has the two words, as "Corpse Reviver No. 2" has "no 2". */
+function isCatalogPhrase(index, word, nextWord) {
+  if (nextWord === undefined) return false;
+  return findByWord(getSearchIndex(index).vocabulary, word).some(({ phrases }) =>
+    hasWordPrefix(phrases, `${word} ${nextWord}`),
   );
 }
 

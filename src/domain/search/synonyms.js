@@ -30,5 +30,8 @@ export function listPhraseVariants(phrase) {
 /** What `word` could be the plural of: "cherries" → "cherrie", "cherry". */
 export function listSingulars(word) {
   if (!/[a-z]{3}s$/.test(word)) return [];
-  return word.endsWith('ies') ? [word.slice(0, -1), `${word.slice(0, -3)}y`] : [word.slice(0, -1)];
+  const singulars = [word.slice(0, -1)];
+  if (word.endsWith('ies')) singulars.push(`${word.slice(0, -3)}y`);
+  if (/(ch|sh|[osxz])es$/.test(word)) singulars.push(word.slice(0, -2));
+  return singulars;
 }

@@ -1,4 +1,10 @@
-import { findByPrefix, findByWord, getCompoundVocabulary, getSearchIndex } from './searchIndex.js';
+import {
+  findByPrefix,
+  findByWord,
+  getCompoundVocabulary,
+  getSearchIndex,
+  hasWordPrefix,
+} from './searchIndex.js';
 import { listSingulars } from './synonyms.js';
 
 const NAME_FIELDS = new Set(['name', 'printedName']);
@@ -10,7 +16,7 @@ const INGREDIENT_FIELDS = new Set(['ingredient', 'style']);
  */
 export function resolveTerm(index, typedWord, words) {
   const { word, items } = lookUpWord(index, typedWord);
-  const isAllowed = createMatchRule(index, word);
+  const isAllowed = createMatchRule(index, word, words[words.indexOf(typedWord) - 1]);
   const matches = new Map();
   const partialStyleMatches = new Map();
   for (const item of items) {
@@ -28,18 +34,21 @@ export function resolveTerm(index, typedWord, words) {
 }
 
 /** A word that is a base spirit or a creator's surname matches less than other words do. */
-function createMatchRule(index, word) {
+function createMatchRule(index, word, previousWord) {
   const { spiritWords, surnames } = getSearchIndex(index);
   if (spiritWords.has(word)) {
     // "gin" must not list a drink for its ginger.
     return ({ field }, isWholeWord) => isWholeWord || !INGREDIENT_FIELDS.has(field);
   }
   if (surnames.has(word)) {
-    // "ross" must not match the alias "Rosso vermouth", nor "beach" the creator "Beachbum Berry".
-    return ({ field, phrases: [ownName] }, isWholeWord) =>
-      INGREDIENT_FIELDS.has(field)
-        ? ` ${ownName}`.includes(` ${word}`)
+    return ({ field, phrases }, isWholeWord) => {
+      // In "ada cole", "cole" continues "Ada Coleman" and is not the surname Cole.
+      if (previousWord && hasWordPrefix(phrases, `${previousWord} ${word}`)) return true;
+      // "ross" must not match the alias "Rosso vermouth", nor "beach" the creator "Beachbum Berry".
+      return INGREDIENT_FIELDS.has(field)
+        ? hasWordPrefix(phrases.slice(0, 1), word)
         : isWholeWord || NAME_FIELDS.has(field);
+    };
   }
   return () => true;
 }

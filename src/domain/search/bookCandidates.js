@@ -4,7 +4,7 @@ import memoizeOne from 'memoize-one';
  * One searchable recipe per book entry, in page order: the catalog's recipe or, for a drink that
  * is only in the book, a record of what the entry prints.
  */
-export const getPrintedRecipes = memoizeOne((index) =>
+export const getBookCandidates = memoizeOne((index) =>
   index.bookEntries.map(
     (bookEntry) =>
       index.recipesById.get(bookEntry.recipeId) ?? {
