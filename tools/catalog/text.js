@@ -22,10 +22,6 @@ export function formatSuggestion(text, candidates) {
   return intendedText ? ` Did you mean "${intendedText}"?` : '';
 }
 
-export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count} ${count === 1 ? singular : plural}`;
-}
-
 export function formatTruncatedList(items) {
   const omittedCount = items.length - MAX_LISTED_ITEM_COUNT;
   const text = items.slice(0, MAX_LISTED_ITEM_COUNT).join(', ');

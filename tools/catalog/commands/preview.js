@@ -1,8 +1,8 @@
+import { formatCount } from '../../../src/domain/recipeText.js';
 import { describeChanges, summarizeContent } from '../release/describeChanges.js';
 import { needsNewRelease, readHistory } from '../release/history.js';
 import { listNewlyRetiredRecipes } from '../release/retirement.js';
 import { readCatalog } from '../source/readCatalog.js';
-import { formatCount } from '../text.js';
 
 export async function previewCatalog(sourceDirectory, options) {
   const { content } = await readCatalog(sourceDirectory);

@@ -1,5 +1,5 @@
 import { parseRelease, RELEASE_SCHEMA_VERSION } from '../../../src/domain/releaseSchema.js';
-import { indexRows } from '../collections.js';
+import { indexRows } from '../rows.js';
 import { joinRecipeLines, listChangedFields } from './content.js';
 import { listRetiredRecipes } from './retirement.js';
 

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { groupRows } from '../collections.js';
+import { groupRows } from '../rows.js';
 
 export const EMPTY_RELEASE = {
   meta: { release: 0 },

@@ -1,7 +1,7 @@
-import { describeBookChange } from '../../../src/domain/bookChangeText.js';
+import { formatBookChange } from '../../../src/domain/bookChangeText.js';
 import { BOOK_STATUS_LABELS, compareWithBook } from '../../../src/domain/bookComparison.js';
-import { indexRows } from '../collections.js';
-import { formatCount } from '../text.js';
+import { formatCount } from '../../../src/domain/recipeText.js';
+import { indexRows } from '../rows.js';
 import { joinRecipeLines, listChangedFields, listPhotoKeys } from './content.js';
 
 const FIELD_LABELS = { photoKey: 'photo', bookStatus: 'book status', isHouseMade: 'house recipe' };
@@ -12,7 +12,7 @@ function toFieldLabel(field) {
 }
 
 /** Returns the rows of each section of the preview, each with a unique `id` and a `name`. */
-function listSections(content) {
+function listSections(content, currentRecipeIds) {
   const recipesById = indexRows(content.recipes, 'id');
   const ingredientsById = indexRows(content.ingredients, 'id');
   const createSection = (title, rows, identifyRow, removalLabel = 'Removed') => ({
@@ -33,7 +33,8 @@ function listSections(content) {
     createSection('Creators', content.creators, ({ name }) => ({ id: name, name })),
     createSection('Book entries', content.bookEntries, ({ recipeId, printedName, pageNumber }) => {
       const name = `${printedName ?? recipesById.get(recipeId).name}, page ${pageNumber}`;
-      return { id: recipeId ?? name, name };
+      // The entry of a retired recipe loses its recipeId, so only its name and page identify it.
+      return { id: currentRecipeIds.has(recipeId) ? recipeId : name, name };
     }),
   ];
 }
@@ -63,9 +64,9 @@ function describeBookStatuses(content) {
     .filter(({ recipeId }) => recipeId)
     .map((bookEntry) => {
       const recipe = recipesById.get(bookEntry.recipeId);
-      const changeTexts = compareWithBook(recipe, bookEntry)
-        .map((change) => describeBookChange(change, options))
-        .map(({ label, printedText, currentText }) => `${label}: ${printedText} → ${currentText}`);
+      const changeTexts = compareWithBook(recipe, bookEntry).map((change) =>
+        formatBookChange(change, options),
+      );
       const heading = `${recipe.name}, page ${bookEntry.pageNumber}: ${BOOK_STATUS_LABELS[recipe.bookStatus]}`;
       return [heading, ...changeTexts].join('\n    ');
     });
@@ -77,10 +78,11 @@ function formatSection(title, lines) {
 
 /** Returns the output lines that list what `content` adds to, changes in and removes from a release. */
 export function describeChanges(previousRelease, content) {
-  const previousSections = listSections(previousRelease);
+  const currentRecipeIds = new Set(content.recipes.map(({ id }) => id));
+  const previousSections = listSections(previousRelease, currentRecipeIds);
   const previousStatuses = new Set(describeBookStatuses(previousRelease));
   return [
-    ...listSections(content).flatMap((section, index) =>
+    ...listSections(content, currentRecipeIds).flatMap((section, index) =>
       formatSection(
         section.title,
         describeSectionChanges(previousSections[index].itemsById, section),

@@ -1,6 +1,7 @@
+import { formatCount } from '../../../src/domain/recipeText.js';
 import { CatalogError } from '../CatalogError.js';
-import { indexRows, sortRows } from '../collections.js';
-import { formatCount, formatTruncatedList } from '../text.js';
+import { indexRows, sortRows } from '../rows.js';
+import { formatTruncatedList } from '../text.js';
 
 /** Lists every recipe that was ever released and is absent from `content`, under its last name. */
 export function listRetiredRecipes(content, history) {

@@ -1,4 +1,4 @@
-import { sortRows } from '../collections.js';
+import { sortRows } from '../rows.js';
 
 const MAX_QUOTED_VALUE_LENGTH = 60;
 

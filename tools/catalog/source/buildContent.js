@@ -1,5 +1,5 @@
 import { computeBookStatus } from '../../../src/domain/bookComparison.js';
-import { groupRows, indexRows, sortRows } from '../collections.js';
+import { groupRows, indexRows, sortRows } from '../rows.js';
 import { toStoredAmount } from './amountSchemas.js';
 import { resolveCreators } from './creators.js';
 import { createSpellingNormalizer } from './vocabulary.js';

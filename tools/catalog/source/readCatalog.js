@@ -1,11 +1,12 @@
+import { formatCount } from '../../../src/domain/recipeText.js';
 import { statSync } from 'node:fs';
 
 import { CatalogError } from '../CatalogError.js';
-import { formatCount } from '../text.js';
 import { buildContent } from './buildContent.js';
 import { ProblemLog } from './ProblemLog.js';
 import { readPhotos } from './readPhotos.js';
 import { readTables } from './readTables.js';
+import { reportLikelyTypos } from './reportLikelyTypos.js';
 import { resolveReferences } from './resolveReferences.js';
 import { validateTables } from './validateTables.js';
 
@@ -24,6 +25,7 @@ export async function readCatalog(sourceDirectory, printLine = console.error) {
   const tables = await readTables(sourceDirectory, problemLog);
   resolveReferences(tables, problemLog);
   validateTables(tables, problemLog);
+  reportLikelyTypos(tables, problemLog);
   const recipePhotos = await readPhotos(
     sourceDirectory,
     { kind: 'recipe', rows: tables.recipes },

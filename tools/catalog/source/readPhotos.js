@@ -1,3 +1,4 @@
+import { formatCount } from '../../../src/domain/recipeText.js';
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -5,7 +6,7 @@ import path from 'node:path';
 import { listFileNames } from '../files.js';
 import { isReadableImage, UNREADABLE_PHOTO_MESSAGE } from '../images.js';
 import { mapWithProgress } from '../progress.js';
-import { formatCount, formatSuggestion, formatTruncatedList } from '../text.js';
+import { formatSuggestion, formatTruncatedList } from '../text.js';
 
 const PHOTO_EXTENSION_PATTERN = /^\.(jpe?g|png|webp|tiff?)$/i;
 const HASH_LENGTH = 8;

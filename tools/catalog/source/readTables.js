@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { groupRows } from '../collections.js';
+import { groupRows } from '../rows.js';
 import { listFileNames } from '../files.js';
 import { formatSuggestion, toNameKey } from '../text.js';
 import { readTable } from './readTable.js';

@@ -1,4 +1,4 @@
-import { groupRows } from '../collections.js';
+import { groupRows } from '../rows.js';
 import { formatSuggestion } from '../text.js';
 import { locateCell } from './ProblemLog.js';
 import { TABLE_DEFINITIONS } from './tableDefinitions.js';

@@ -1,5 +1,5 @@
 import { findCycles } from '../../../src/domain/findCycles.js';
-import { groupRows } from '../collections.js';
+import { groupRows } from '../rows.js';
 import { findLineAmountError } from './amountSchemas.js';
 import { locateCell } from './ProblemLog.js';
 import { TABLE_DEFINITIONS } from './tableDefinitions.js';
@@ -62,11 +62,22 @@ function checkDuplicates(tables, problemLog) {
   }
 }
 
-function checkLines(lineRows, problemLog) {
+function checkAmounts(lineRows, problemLog) {
+  if (lineRows.length === 0) return;
+  if (lineRows.every(({ origin: { cells } }) => !cells.amount && !cells.unit)) {
+    problemLog.addWarning(
+      { fileName: lineRows[0].origin.fileName },
+      'No row has an amount, so the app shows only the ingredients.',
+    );
+    return;
+  }
   for (const row of lineRows) {
     const error = findLineAmountError(row);
     if (error) problemLog.addError(locateCell(row, error.column), error.message);
   }
+}
+
+function checkRepeatedLines(lineRows, problemLog) {
   const joinCells = (row) => Object.values(row.origin.cells).join('\n');
   for (const { row, firstRowNumber } of findDuplicates(lineRows, joinCells)) {
     problemLog.addWarning(
@@ -130,7 +141,8 @@ function checkBookEntries(entryRows, problemLog) {
 export function validateTables(tables, problemLog) {
   checkDuplicates(tables, problemLog);
   for (const lineRows of [tables.recipeLines, tables.houseLines, tables.bookLines]) {
-    checkLines(lineRows ?? [], problemLog);
+    checkAmounts(lineRows ?? [], problemLog);
+    checkRepeatedLines(lineRows ?? [], problemLog);
   }
   for (const relation of REQUIRED_LINE_RELATIONS) checkLinesExist(tables, relation, problemLog);
   for (const relation of ACYCLIC_RELATIONS) checkCycles(tables, relation, problemLog);

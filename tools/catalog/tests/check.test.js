@@ -175,3 +175,37 @@ test('a misnamed CSV file is a warning', async (context) => {
     /^book_line.csv: .* Did you mean "book_lines.csv"/,
   );
 });
+
+for (const [column, cells, misspelledCells, expectedSuggestion] of [
+  ['type', 'Gimlet,Gin,Sour', 'Gimlet,Gin,Sours', 'Sour'],
+  ['base_spirit', 'Gimlet,Gin', 'Gimlet,Rhum', 'Rum'],
+  ['creator', 'Second Pour', 'Jenings Cox', 'Jennings Cox'],
+]) {
+  test(`a ${column} that resembles a more frequent one is a warning`, async (context) => {
+    const workspace = new Workspace(context);
+    workspace.replaceInSource('recipes.csv', cells, misspelledCells);
+    assert.match(
+      (await workspace.readSource()).warnings.at(-1),
+      new RegExp(`column ${column}, .* Did you mean "${expectedSuggestion}"`),
+    );
+  });
+}
+
+test('milliliters typed as ounces are a warning', async (context) => {
+  const workspace = new Workspace(context);
+  workspace.setDaiquiriLime('22.5');
+  assert.match(
+    (await workspace.readSource()).warnings.at(-1),
+    /^recipe_lines.csv, row 3, column amount, value "22.5": .* Check the unit/,
+  );
+});
+
+test('a file of lines without any amount is one warning', async (context) => {
+  const workspace = new Workspace(context);
+  workspace.writeFile('source/book_lines.csv', 'recipe_id,ingredient_id\ngimlet,gin\ngimlet,water');
+  const { warnings } = await workspace.readSource();
+  assert.deepEqual(
+    warnings.filter((warning) => warning.startsWith('book_lines.csv')),
+    ['book_lines.csv: No row has an amount, so the app shows only the ingredients.'],
+  );
+});

@@ -17,7 +17,7 @@ test('the three required files with their required columns are enough', async (c
     'source/recipes.csv',
     'id,name,base_spirit,type,source,glass,method\nR1,Mizuwari,Shochu,Long,House,Cup,Stir.',
   );
-  workspace.writeFile('source/recipe_lines.csv', 'recipe_id,ingredient_id,amount,unit\nR1,7,60,ml');
+  workspace.writeFile('source/recipe_lines.csv', 'recipe_id,ingredient_id\nR1,7');
   workspace.writeFile('source/ingredients.csv', 'id,name,category\n7,Shochu,Japanese spirits');
   assert.deepEqual(workspace.publishRelease().recipes, [
     {
@@ -88,6 +88,14 @@ test('punctuation does not make another type', async (context) => {
     ['Daiquiri,Rum,Sour', 'Daiquiri,Rum,Sour.'],
   ]);
   assert.equal(findRow(recipes, 'daiquiri').type, 'Sour');
+});
+
+test('an accent does not make another base spirit', async (context) => {
+  const { recipes } = await readEditedRecipes(context, [
+    ['Daiquiri,Rum', 'Daiquiri,Cachaca'],
+    ['Gimlet,Gin', 'Gimlet,Cachaça'],
+  ]);
+  assert.equal(findRow(recipes, 'daiquiri').baseSpirit, 'Cachaça');
 });
 
 test('"N/A" can be a base spirit', async (context) => {

@@ -131,7 +131,7 @@ test('an output directory that is a file is reported', (context) => {
   );
 });
 
-test('preview lists added, changed and retired recipes, and writes nothing', (context) => {
+test('preview lists added, changed and retired recipes', (context) => {
   const workspace = createPublishedWorkspace(context);
   workspace.setDaiquiriLime('1');
   workspace.replaceInSource('recipes.csv', 'pink-gin,Pink Gin', 'gin-pahit,Gin Pahit');
@@ -155,7 +155,24 @@ test('preview lists added, changed and retired recipes, and writes nothing', (co
       'It retires 1 recipe, so it needs --confirm-retire.',
     ],
   );
+});
+
+test('preview writes nothing', (context) => {
+  const workspace = createPublishedWorkspace(context);
+  workspace.setDaiquiriLime('1');
+  workspace.expectSuccess('preview', 'source', ...OUTPUT_ARGUMENTS);
   assert.deepEqual(workspace.listDirectory('output/releases'), ['1.json']);
+});
+
+test("preview lists a retired recipe's book entry as changed", (context) => {
+  const workspace = createPublishedWorkspace(context);
+  workspace.deleteRecipe('gimlet');
+  workspace.replaceInSource('book_lines.csv', /^gimlet.*\n/gm, '');
+  workspace.replaceInSource('book_entries.csv', '64,gimlet,', '64,,Gimlet');
+  assert.match(
+    workspace.expectSuccess('preview', 'source', ...OUTPUT_ARGUMENTS),
+    /Book entries\n {2}Changed: Gimlet, page 64 \(.*\)\n\n/,
+  );
 });
 
 test('preview without an output directory compares with the bundled release', (context) => {
