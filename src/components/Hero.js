@@ -11,19 +11,23 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 const MAX_PHOTO_SIZE = 240;
+const SHORT_WINDOW_PHOTO_SIZE = 96;
 const PHOTO_WIDTH_RATIO = 0.4;
 
 /** The top of a detail screen: the picture, which opens full screen, beside the name. */
 export function Hero({ subject, children }) {
   const styles = useStyles();
-  const { detailWidth, isDetailWide, isDetailCompact } = useLayout();
+  const { detailWidth, isShort, isDetailWide, isDetailCompact } = useLayout();
   const [isFullScreen, setIsFullScreen] = useState(false);
   return (
     <View style={[styles.hero, !isDetailCompact && styles.sideBySide]}>
       <Touchable aria-label="View photo full screen" onPress={() => setIsFullScreen(true)}>
         <Photo
           subject={subject}
-          size={Math.min(MAX_PHOTO_SIZE, Math.round(detailWidth * PHOTO_WIDTH_RATIO))}
+          size={Math.min(
+            isShort ? SHORT_WINDOW_PHOTO_SIZE : MAX_PHOTO_SIZE,
+            Math.round(detailWidth * PHOTO_WIDTH_RATIO),
+          )}
         />
       </Touchable>
       <View style={!isDetailCompact && styles.text}>

@@ -18,7 +18,8 @@ import { Touchable } from './Touchable.js';
  * The lines of a drink or house recipe in the user's unit. `describeChange` gives the text that
  * marks a line as differing from the book, or null.
  */
-export function IngredientLines({ lines, servings = 1, describeChange }) {
+export function IngredientLines({ lines, servings = 1, describeChange, isNarrow = false }) {
+  const isStacked = useLayout().isDetailCompact || isNarrow;
   const styles = useStyles();
   return (
     <View style={styles.lines}>
@@ -27,6 +28,7 @@ export function IngredientLines({ lines, servings = 1, describeChange }) {
           key={line.position}
           line={line}
           servings={servings}
+          isStacked={isStacked}
           changeText={describeChange?.(line)}
         />
       ))}
@@ -34,11 +36,10 @@ export function IngredientLines({ lines, servings = 1, describeChange }) {
   );
 }
 
-function IngredientLine({ line, servings, changeText }) {
+function IngredientLine({ line, servings, isStacked, changeText }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { openScreen } = usePane();
-  const { isDetailCompact } = useLayout();
   const index = useCatalogIndex();
   const unit = useUnit();
   const ingredient = index.ingredientsById.get(line.ingredientId);
@@ -60,9 +61,9 @@ function IngredientLine({ line, servings, changeText }) {
       onPress={() => openScreen('Ingredient', { id: ingredient.id })}
       style={[styles.line, isAvailable && styles.available, changeText && styles.changed]}
     >
-      <View style={isDetailCompact ? styles.stacked : styles.inline}>
+      <View style={isStacked ? styles.stacked : styles.inline}>
         {amount}
-        <View style={!isDetailCompact && styles.name}>
+        <View style={!isStacked && styles.name}>
           <Text>{ingredient.name}</Text>
           {notes.length > 0 && (
             <Text variant="caption" color="secondaryText">

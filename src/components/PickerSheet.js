@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ROW_GUTTER } from '../theme/metrics.js';
 import { EmptyState } from './EmptyState.js';
@@ -13,6 +13,7 @@ import { Sheet } from './Sheet.js';
  * `describeItem(item)` gives the props of a choice's Row.
  */
 export function PickerSheet({ title, searchLabel, findItems, describeItem, onPick, onClose }) {
+  const sheetRef = useRef(null);
   const listRef = useRef(null);
   const [searchText, setSearchText] = useState('');
 
@@ -22,13 +23,12 @@ export function PickerSheet({ title, searchLabel, findItems, describeItem, onPic
   }
 
   function pickItem(item) {
-    Keyboard.dismiss();
     onPick(item);
-    onClose();
+    sheetRef.current.close();
   }
 
   return (
-    <Sheet title={title} onDismiss={onClose}>
+    <Sheet ref={sheetRef} title={title} onDismiss={onClose}>
       <View style={styles.search}>
         <SearchField label={searchLabel} value={searchText} onChangeText={changeSearchText} />
       </View>

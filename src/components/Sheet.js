@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetBackdrop } from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -16,37 +16,53 @@ import { GUTTER, RADII, READING_COLUMN } from '../theme/metrics.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 
-/** A modal bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, height = '96%', onDismiss, children }) {
+const CLOSE_DURATION_MS = 220;
+
+/**
+ * A modal bottom sheet that opens when it mounts. `ref` exposes `close()`, which slides it away and
+ * then calls `onDismiss` to unmount it.
+ */
+export function Sheet({ ref, title, height = '96%', onDismiss, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCovered = useOverlay();
   const { width } = useWindowDimensions();
+  const bottomSheetRef = useRef(null);
+  const [isOpen, setIsOpen] = useState(true);
+  const isCovered = useOverlay(isOpen);
+  const finishClosing = useEffectEvent(onDismiss);
+  const closeSheet = () => setIsOpen(false);
+
+  useImperativeHandle(ref, () => ({ close: closeSheet }));
 
   useEffect(() => {
     Keyboard.dismiss();
-  }, []);
+    if (isOpen) return undefined;
+    bottomSheetRef.current?.forceClose({ duration: CLOSE_DURATION_MS });
+    const timeout = setTimeout(finishClosing, CLOSE_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [isOpen]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
+      setIsOpen(false);
       return true;
     });
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, []);
 
   return (
     <Portal>
       <KeyboardAvoidingView
         behavior="padding"
         role="dialog"
-        aria-hidden={isCovered}
+        aria-hidden={isCovered || !isOpen}
         aria-label={title}
-        onAccessibilityEscape={onDismiss}
+        onAccessibilityEscape={closeSheet}
         style={styles.fill}
       >
-        <View style={styles.fill}>
+        <View style={[styles.fill, !isOpen && styles.closing]}>
           <BottomSheet
+            ref={bottomSheetRef}
             snapPoints={[height]}
             topInset={insets.top}
             enableDynamicSizing={false}
@@ -66,7 +82,7 @@ export function Sheet({ title, height = '96%', onDismiss, children }) {
               <Text role="heading" variant="title" style={styles.fill}>
                 {title}
               </Text>
-              <IconButton icon="close" label="Close" onPress={onDismiss} />
+              <IconButton icon="close" label="Close" onPress={closeSheet} />
             </View>
             <View style={[styles.fill, { paddingBottom: insets.bottom }]}>{children}</View>
           </BottomSheet>
@@ -98,6 +114,7 @@ function Handle() {
 
 const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
+  closing: { pointerEvents: 'box-only' },
   background: {
     pointerEvents: 'none',
     borderTopLeftRadius: RADII.field,

@@ -6,16 +6,13 @@ const NO_LIMIT = -1;
  * Returns live entries, newest first. An entry matches a search term `{ word, recipeIds }` when
  * its folded note contains `word` or its recipe is in `recipeIds`; it must match every term.
  */
-export function queryJournalEntries(connection, { searchTerms = [], rating, recipeId, limit }) {
+export function queryJournalEntries(connection, { searchTerms = [], id, rating, recipeId, limit }) {
   const conditions = ['deleted = 0'];
   const params = [];
-  if (rating) {
-    conditions.push('rating = ?');
-    params.push(rating);
-  }
-  if (recipeId) {
-    conditions.push('recipeId = ?');
-    params.push(recipeId);
+  for (const [column, value] of Object.entries({ id, rating, recipeId })) {
+    if (!value) continue;
+    conditions.push(`${column} = ?`);
+    params.push(value);
   }
   for (const { word, recipeIds } of searchTerms) {
     conditions.push('(instr(foldedNote, ?) > 0 OR recipeId IN (SELECT value FROM json_each(?)))');

@@ -65,10 +65,10 @@ function countValues(values, recipes, getValues) {
  * `fixedFilters` apply too, and cannot be removed.
  */
 export function suggestFilterRemoval(index, { searchText, filters, fixedFilters } = {}, userState) {
-  const removals = listAppliedFilters(index, filters).map(({ label, remainingFilters }) => {
+  const removals = listAppliedFilters(index, filters).map(({ group, label, remainingFilters }) => {
     const query = { searchText, filters: { ...remainingFilters, ...fixedFilters } };
     const { recipes } = queryRecipes(index, query, userState);
-    return { label, remainingFilters, recipeCount: recipes.length };
+    return { group, label, remainingFilters, recipeCount: recipes.length };
   });
   const [bestRemoval] = sortByKey(removals, ({ recipeCount }) => recipeCount, 'desc');
   return bestRemoval?.recipeCount > 0 ? bestRemoval : null;

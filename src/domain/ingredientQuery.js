@@ -22,12 +22,11 @@ const getContainedIngredientSearch = memoizeOne((index) => {
   return createNameSearch(mostUsedFirst.map(({ ingredient }) => ingredient));
 });
 
-/** The ingredients whose name or alias matches `searchText`, by category and then by name. */
+/** Every ingredient by category and name; or those whose name or alias matches, best first. */
 export function queryIngredients(index, { searchText = '' } = {}) {
-  const ingredients = getIngredientsInCategoryOrder(index);
-  if (searchText === '') return ingredients;
-  const matches = new Set(getIngredientSearch(index)(searchText));
-  return ingredients.filter((ingredient) => matches.has(ingredient));
+  return searchText === ''
+    ? getIngredientsInCategoryOrder(index)
+    : getIngredientSearch(index)(searchText);
 }
 
 /** The matching ingredients that some recipe contains: best match first, then most used. */

@@ -6,7 +6,7 @@ import { useUserStore } from './useStores.js';
  * Reads the newest matching entries from SQLite, again whenever the journal changes.
  * `entries` is null until the first read ends; `loadMore` reads `pageSize` more.
  */
-export function useJournalEntries({ searchText, rating, recipeId, pageSize }) {
+export function useJournalEntries({ searchText, id, rating, recipeId, pageSize }) {
   const readJournalEntries = useUserStore((state) => state.readJournalEntries);
   const journalVersion = useUserStore((state) => state.journalVersion);
   const [limit, setLimit] = useState(pageSize);
@@ -14,7 +14,7 @@ export function useJournalEntries({ searchText, rating, recipeId, pageSize }) {
 
   useEffect(() => {
     let isCurrent = true;
-    readJournalEntries({ searchText, rating, recipeId, limit: limit + 1 })
+    readJournalEntries({ searchText, id, rating, recipeId, limit: limit + 1 })
       .then(
         (rows) => ({
           entries: rows.slice(0, limit),
@@ -27,7 +27,7 @@ export function useJournalEntries({ searchText, rating, recipeId, pageSize }) {
     return () => {
       isCurrent = false;
     };
-  }, [readJournalEntries, journalVersion, searchText, rating, recipeId, limit]);
+  }, [readJournalEntries, journalVersion, searchText, id, rating, recipeId, limit]);
 
   return { ...page, loadMore: () => setLimit(limit + pageSize) };
 }

@@ -7,13 +7,14 @@ const useOverlayStore = create(() => ({ ids: [] }));
 
 export const useHasOverlay = () => useOverlayStore(({ ids }) => ids.length > 0);
 
-/** Registers an overlay while it is mounted. Returns whether a later one covers it. */
-export function useOverlay() {
+/** Registers an overlay while it is mounted and open. Returns whether a later one covers it. */
+export function useOverlay(isOpen = true) {
   const id = useId();
   useEffect(() => {
+    if (!isOpen) return undefined;
     useOverlayStore.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () =>
       useOverlayStore.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id]);
+  }, [id, isOpen]);
   return useOverlayStore(({ ids }) => ids.slice(0, -1).includes(id));
 }

@@ -9,6 +9,10 @@ import { Text } from '../../components/Text.js';
 import { usePane, useSelectedId } from '../../hooks/usePane.js';
 import { ROW_GUTTER } from '../../theme/metrics.js';
 
+export function getEntryKey({ bookEntry, recipe }) {
+  return recipe?.id ?? `${bookEntry.pageNumber} ${bookEntry.printedName}`;
+}
+
 /** A printed drink with its page and every change. `recipe` is null if it is only in the book. */
 export const BookEntryCard = memo(function BookEntryCard({
   bookEntry,

@@ -49,6 +49,27 @@ test('a search on Overview also finds a drink that is not printed', async () => 
   expect(screen.getByTestId('recipe-row')).toHaveTextContent(/Penicillin.*New/);
 });
 
+test('a search on Overview finds a drink that is only in the book', async () => {
+  await openBook();
+  await enterSearch('yellow bird');
+  expect(listRowTitles('book-entry')).toEqual(['Yellow Bird']);
+});
+
+test('a search for an unchanged drink under Revised leads to its status', async () => {
+  await openBook();
+  await openView('Revised');
+  await enterSearch('gimlet');
+  await pressButton('Show in Overview');
+  expect(screen.getByTestId('book-entry')).toHaveTextContent(/In book, unchanged/);
+});
+
+test('the next-page button skips pages with no drink', async () => {
+  await openBook();
+  await enterText('Go to page', '64');
+  await pressButton('Next printed page');
+  expect(screen.getByLabelText('Go to page')).toHaveDisplayValue('90');
+});
+
 test('By page includes a drink that is only in the book', async () => {
   await openBook();
   await openView('By page');

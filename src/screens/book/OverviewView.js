@@ -8,13 +8,13 @@ import { Section } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
 import { isPageSearch } from '../../domain/bookPages.js';
 import { formatDate } from '../../domain/dateText.js';
+import { queryRecipes } from '../../domain/recipeQuery.js';
 import { formatCount } from '../../domain/recipeText.js';
 import { useListState } from '../../hooks/useListState.js';
-import { useRecipeQuery } from '../../hooks/useRecipeQuery.js';
 import { useReleaseChanges } from '../../hooks/useReleaseChanges.js';
 import { useCatalogIndex, useSettingsStore, useUserStore } from '../../hooks/useStores.js';
-import { RecipeList } from '../recipes/RecipeList.js';
 import { BookEntryCard } from './BookEntryCard.js';
+import { BookSearchResults } from './BookSearchResults.js';
 import { NoBook } from './EmptyBookView.js';
 import { PageLookup } from './PageLookup.js';
 import { PagesView } from './PagesView.js';
@@ -26,7 +26,7 @@ export function OverviewView({ scope }) {
   const [{ searchText }] = useListState();
   // A search here covers every status, so that it also answers "is this drink in my book?".
   if (isPageSearch(searchText)) return <PagesView scope={BOOK_SCOPES.pages} />;
-  if (searchText !== '') return <RecipeList scope={scope} />;
+  if (searchText !== '') return <BookSearchResults scope={scope} />;
   return (
     <Page>
       {hasBook ? <PageLookup /> : <NoBook />}
@@ -38,7 +38,7 @@ export function OverviewView({ scope }) {
 }
 
 function SavedRevisions() {
-  const { recipes } = useRecipeQuery(BOOK_SCOPES.revised);
+  const { recipes } = queryRecipes(useCatalogIndex(), BOOK_SCOPES.revised);
   const favoriteIds = useUserStore((state) => state.userState.favoriteRecipeIds);
   const lists = useUserStore((state) => state.lists);
   const savedIds = useMemo(

@@ -3,12 +3,11 @@ import { useMemo } from 'react';
 import { ListToolbar } from '../../components/ListToolbar.js';
 import { ScrollList } from '../../components/ScrollList.js';
 import { listBookPages } from '../../domain/bookPages.js';
-import { formatCount } from '../../domain/recipeText.js';
 import { useListState } from '../../hooks/useListState.js';
 import { useCatalogIndex, useUserState } from '../../hooks/useStores.js';
-import { BookEntryCard } from './BookEntryCard.js';
+import { BookEntryCard, getEntryKey } from './BookEntryCard.js';
 import { EmptyBookView } from './EmptyBookView.js';
-import { describeMissingPage } from './statusText.js';
+import { describeMissingPage, summarizeEntries } from './statusText.js';
 import { ViewNote } from './ViewNote.js';
 
 /** Every printed drink in page order, changed or not. */
@@ -26,13 +25,10 @@ export function PagesView({ scope }) {
         {describeMissingPage(missingPageNumber) ??
           'Every printed drink, in the order of your book.'}
       </ViewNote>
-      <ListToolbar
-        summary={formatCount(entries.length, 'printed drink')}
-        correctedText={correctedText}
-      />
+      <ListToolbar summary={summarizeEntries(entries)} correctedText={correctedText} />
       <ScrollList
         items={entries}
-        getKey={({ bookEntry }) => String(index.bookEntries.indexOf(bookEntry))}
+        getKey={getEntryKey}
         renderItem={(entry) => <BookEntryCard {...entry} />}
         emptyState={<EmptyBookView scope={scope} />}
       />

@@ -2,6 +2,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { ListToolbar } from '../../components/ListToolbar.js';
 import { ScrollList } from '../../components/ScrollList.js';
 import { formatRevisionList } from '../../domain/bookChangeText.js';
+import { queryRecipes } from '../../domain/recipeQuery.js';
 import { formatCount } from '../../domain/recipeText.js';
 import { useRecipeQuery } from '../../hooks/useRecipeQuery.js';
 import { useShareText } from '../../hooks/useShareText.js';
@@ -12,10 +13,21 @@ import { STATUS_MEANINGS } from './statusText.js';
 import { ViewNote } from './ViewNote.js';
 
 export function RevisedView({ scope }) {
-  const { ingredientsById } = useCatalogIndex();
+  const index = useCatalogIndex();
   const unit = useUnit();
   const shareText = useShareText();
   const { recipes, correctedText } = useRecipeQuery(scope);
+
+  function shareRevisions() {
+    const text = formatRevisionList(recipes, { ingredientsById: index.ingredientsById, unit });
+    const totalCount = queryRecipes(index, scope).recipes.length;
+    shareText(
+      recipes.length < totalCount
+        ? `${text}\n\nThis is ${recipes.length} of ${totalCount} revisions.`
+        : text,
+    );
+  }
+
   return (
     <>
       <ViewNote>{STATUS_MEANINGS.revised}</ViewNote>
@@ -25,7 +37,7 @@ export function RevisedView({ scope }) {
           color="primary"
           label="Share revisions"
           disabled={recipes.length === 0}
-          onPress={() => shareText(formatRevisionList(recipes, { ingredientsById, unit }))}
+          onPress={shareRevisions}
         />
       </ListToolbar>
       <ScrollList

@@ -1,3 +1,5 @@
+import { formatCount } from '../../domain/recipeText.js';
+
 /** What each book status means, in one sentence. */
 export const STATUS_MEANINGS = {
   inBook: 'Your book is right: these are made exactly as printed.',
@@ -11,4 +13,11 @@ export function describeMissingPage(pageNumber) {
   return pageNumber === null
     ? null
     : `No drink is printed on page ${pageNumber}. These are the nearest.`;
+}
+
+/** "290 recipes · 5 only in the book". */
+export function summarizeEntries(entries) {
+  const bookOnlyCount = entries.filter(({ recipe }) => recipe === null).length;
+  const recipeText = formatCount(entries.length - bookOnlyCount, 'recipe');
+  return bookOnlyCount > 0 ? `${recipeText} · ${bookOnlyCount} only in the book` : recipeText;
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button.js';
@@ -25,6 +25,7 @@ export function FiltersSheet({ listState, scope, onApply, onDismiss }) {
   const styles = useStyles();
   const index = useCatalogIndex();
   const userState = useUserState();
+  const sheetRef = useRef(null);
   const [filters, setFilters] = useState(listState.filters);
   const [isSliding, setIsSliding] = useState(false);
   const query = useMemo(
@@ -40,8 +41,13 @@ export function FiltersSheet({ listState, scope, onApply, onDismiss }) {
     isEditable: (group) => scope?.filters?.[group] === undefined,
   };
 
+  function applyDraft() {
+    onApply(filters);
+    sheetRef.current.close();
+  }
+
   return (
-    <Sheet title="Filters" onDismiss={onDismiss}>
+    <Sheet ref={sheetRef} title="Filters" onDismiss={onDismiss}>
       <Page scrollEnabled={!isSliding}>
         <ToggleFilters draft={draft} />
         <ValueFilter
@@ -76,7 +82,7 @@ export function FiltersSheet({ listState, scope, onApply, onDismiss }) {
             {facets.canMakeCount} you can make
           </Text>
         </View>
-        <Button label="Apply" variant="filled" onPress={() => onApply(filters)} />
+        <Button label="Apply" variant="filled" onPress={applyDraft} />
       </View>
     </Sheet>
   );

@@ -7,6 +7,15 @@ import { useListState } from '../../hooks/useListState.js';
 import { applyScope } from '../../hooks/useRecipeQuery.js';
 import { useCatalogIndex, useUserState } from '../../hooks/useStores.js';
 
+// The labels of these groups are nouns; "3 without No egg" would not read.
+const NOUN_GROUPS = ['spirits', 'types', 'creators', 'sources', 'bookStatuses'];
+
+function describeRemoval({ group, label, recipeCount }) {
+  return NOUN_GROUPS.includes(group)
+    ? `${recipeCount} without ${label}`
+    : `${recipeCount} if you remove “${label}”`;
+}
+
 /** The empty result of a query, with the one filter whose removal helps most. */
 export function NoMatches({ scope }) {
   const index = useCatalogIndex();
@@ -41,7 +50,7 @@ export function NoMatches({ scope }) {
     >
       {removal && (
         <Button
-          label={`${removal.recipeCount} without ${removal.label}`}
+          label={describeRemoval(removal)}
           variant="outlined"
           onPress={() => updateListState({ filters: removal.remainingFilters })}
         />

@@ -36,11 +36,6 @@ export function SearchHeader({ label, scope, onBack, onChangeText, children }) {
     if (isTyping) getSearchIndex(index);
   }, [isTyping, index]);
 
-  function applyFilters(filters) {
-    updateListState({ filters });
-    setIsSheetOpen(false);
-  }
-
   return (
     <>
       <Header onBack={onBack}>
@@ -68,7 +63,7 @@ export function SearchHeader({ label, scope, onBack, onChangeText, children }) {
         <FiltersSheet
           listState={listState}
           scope={scope}
-          onApply={applyFilters}
+          onApply={(filters) => updateListState({ filters })}
           onDismiss={() => setIsSheetOpen(false)}
         />
       )}

@@ -85,7 +85,7 @@ function IngredientList({ view, searchText, updateListState }) {
       </ListToolbar>
       <ScrollList
         items={ingredients}
-        getSectionTitle={getCategory}
+        getSectionTitle={searchText === '' ? getCategory : undefined}
         renderItem={renderIngredient}
         emptyState={
           <EmptyState

@@ -1,50 +1,68 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button.js';
-import { ConfirmDialog } from '../../components/Dialog.js';
+import { DiscardGuard } from '../../components/DiscardGuard.js';
 import { Field, FormTextField } from '../../components/Field.js';
 import { Header } from '../../components/Header.js';
 import { Page } from '../../components/Page.js';
 import { Screen } from '../../components/Screen.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { createJournalFormSchema } from '../../domain/journal.js';
+import { useJournalEntries } from '../../hooks/useJournalEntries.js';
 import { usePane } from '../../hooks/usePane.js';
-import { useServices, useUserStore } from '../../hooks/useStores.js';
+import { useNoticeStore, useServices, useUserStore } from '../../hooks/useStores.js';
 import { GUTTER } from '../../theme/metrics.js';
 import { DateField, RecipeField } from './EntryFields.js';
 import { useDeleteEntry } from './useDeleteEntry.js';
 
 const RATING_OPTIONS = { like: 'Like', dislike: 'Dislike', none: 'None' };
 
-/** Edits the entry whose fields are the props. Without an `id` it adds one. */
-export function JournalEntryScreen({ id, recipeId = '', occurredAt, note = '', rating = 'none' }) {
+/** The props are a stored entry to edit or, without an `id`, the preset fields of a new one. */
+export function JournalEntryScreen(fields) {
+  return fields.id ? <StoredEntryForm initialEntry={fields} /> : <NewEntryForm {...fields} />;
+}
+
+function NewEntryForm({ recipeId = '', rating = 'none' }) {
+  const [occurredAt] = useState(useServices().getTime);
+  return <EntryForm entry={{ recipeId, occurredAt, note: '', rating }} />;
+}
+
+/** Follows the stored row, so that Save never restores what sync or another screen has changed. */
+function StoredEntryForm({ initialEntry }) {
+  const { entries } = useJournalEntries({ id: initialEntry.id, pageSize: 1 });
+  return <EntryForm entry={entries?.[0] ?? initialEntry} isDeleted={entries?.length === 0} />;
+}
+
+function EntryForm({ entry: { id, recipeId, occurredAt, note, rating }, isDeleted = false }) {
   const { getTime } = useServices();
   const { goBack, openScreen } = usePane();
+  const isFocused = useIsFocused();
   const saveJournalEntry = useUserStore((state) => state.saveJournalEntry);
+  const showNotice = useNoticeStore((state) => state.showNotice);
   const deleteEntry = useDeleteEntry();
-  const [defaultValues] = useState(() => ({
-    recipeId,
-    occurredAt: occurredAt ?? getTime(),
-    note,
-    rating,
-  }));
   const { control, getValues, handleSubmit, formState } = useForm({
-    defaultValues,
+    values: { recipeId, occurredAt, note, rating },
+    resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(createJournalFormSchema(getTime)),
   });
   const [isFinished, setIsFinished] = useState(false);
+  const hasEdits = Object.keys(formState.dirtyFields).length > 0;
+  const shouldClose = isFinished || (isDeleted && !hasEdits && isFocused);
 
   // Going back waits for the render in which DiscardGuard is disabled.
   useEffect(() => {
-    if (isFinished) goBack();
-  }, [isFinished, goBack]);
+    if (shouldClose) goBack();
+  }, [shouldClose, goBack]);
 
-  const finishAfter = async (pendingEdit) => setIsFinished(Boolean(await pendingEdit));
-  const submitForm = handleSubmit((fields) => finishAfter(saveJournalEntry({ id, ...fields })));
+  const submitForm = handleSubmit(async (fields) => {
+    if (!(await saveJournalEntry({ id, ...fields }))) return;
+    showNotice('Entry saved');
+    setIsFinished(true);
+  });
 
   return (
     <Screen>
@@ -81,42 +99,24 @@ export function JournalEntryScreen({ id, recipeId = '', occurredAt, note = '', r
           multiline
         />
         {id && (
-          <Button
-            label="Open recipe"
-            icon="glass-cocktail"
-            variant="outlined"
-            onPress={() => openScreen('Recipe', { id: getValues('recipeId') })}
-          />
-        )}
-        {id && (
-          <Button
-            label="Delete entry"
-            icon="trash-can-outline"
-            variant="destructive"
-            onPress={() => finishAfter(deleteEntry(id))}
-          />
+          <>
+            <Button
+              label="Open recipe"
+              icon="glass-cocktail"
+              variant="outlined"
+              onPress={() => openScreen('Recipe', { id: getValues('recipeId') })}
+            />
+            <Button
+              label="Delete entry"
+              icon="trash-can-outline"
+              variant="destructive"
+              onPress={async () => setIsFinished(Boolean(await deleteEntry(id)))}
+            />
+          </>
         )}
       </Page>
-      <DiscardGuard isEnabled={formState.isDirty && !isFinished} />
+      <DiscardGuard isEnabled={hasEdits && !isFinished} message="This entry has not been saved." />
     </Screen>
-  );
-}
-
-/** Asks before any navigation that would drop unsaved changes. */
-function DiscardGuard({ isEnabled }) {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
-  if (!blockedAction) return null;
-  return (
-    <ConfirmDialog
-      title="Discard your changes?"
-      message="This entry has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onDismiss={() => setBlockedAction(null)}
-    />
   );
 }
 

@@ -34,7 +34,7 @@ export function JournalScreen() {
     pageSize: PAGE_SIZE,
   });
   const getDayTitle = useCallback(({ occurredAt }) => formatDay(occurredAt, getTime()), [getTime]);
-  const addEntry = () => openScreen('JournalEntry');
+  const addEntry = () => openScreen('JournalEntry', { rating: VIEWS[view].rating });
 
   function renderEmptyState() {
     if (hasFailed) {

@@ -69,6 +69,17 @@ test('an entry of a retired recipe says so', async () => {
   expect(listRowTitles('journal-entry')).toEqual(['Recipe retired']);
 });
 
+test('an open form shows a note that another screen saved', async () => {
+  await openJournal(saveTwoEntries);
+  await pressButton('Gimlet');
+  await pressButton('Open recipe');
+  await pressButton('Too sharp');
+  await enterText('Note', 'Just right');
+  await pressButton('Save');
+  await pressButton('Back');
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Just right');
+});
+
 describe('editing an entry', () => {
   beforeEach(async () => {
     await openJournal(saveTwoEntries);

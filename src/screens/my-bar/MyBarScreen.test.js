@@ -33,8 +33,11 @@ test('ticking the offered ingredients fills "Can make now"', async () => {
   expect(listRowTitles()).toEqual(['Gimlet']);
 });
 
-test('a stocked bar is offered no starter ingredients', async () => {
-  await openMyBar(stockSourBasics);
+test('a bar that makes a drink is offered no starter ingredients', async () => {
+  await openMyBar(async (user) => {
+    await stockSourBasics(user);
+    await user.setIngredientStocked('gin', true);
+  });
   expect(screen.queryByText('What’s on your shelf?')).toBeNull();
 });
 

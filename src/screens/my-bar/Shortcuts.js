@@ -2,6 +2,7 @@ import { Chevron } from '../../components/Icon.js';
 import { IconTile } from '../../components/Photo.js';
 import { Row } from '../../components/Row.js';
 import { listBuyNext } from '../../domain/availability.js';
+import { queryRecipes } from '../../domain/recipeQuery.js';
 import { formatCount } from '../../domain/recipeText.js';
 import { usePane } from '../../hooks/usePane.js';
 import { useCatalogIndex, useUserState } from '../../hooks/useStores.js';
@@ -33,7 +34,17 @@ const MARKED_COLLECTIONS = [
 export function Shortcuts() {
   const { openScreen } = usePane();
   const userState = useUserState();
-  const [bestBuy] = listBuyNext(useCatalogIndex(), userState.stockedIngredientIds);
+  const index = useCatalogIndex();
+  const [bestBuy] = listBuyNext(index, userState.stockedIngredientIds);
+
+  function summarizeCollection({ filters, markedIdsKey }) {
+    const recipeCount = queryRecipes(index, { filters }, userState).recipes.length;
+    const retiredCount = userState[markedIdsKey].size - recipeCount;
+    return (
+      formatCount(recipeCount, 'recipe') + (retiredCount > 0 ? ` · ${retiredCount} retired` : '')
+    );
+  }
+
   return (
     <>
       <Row
@@ -52,7 +63,7 @@ export function Shortcuts() {
           key={collection.title}
           picture={<IconTile icon={collection.emptyState.icon} />}
           title={collection.title}
-          details={[formatCount(userState[collection.markedIdsKey].size, 'recipe')]}
+          details={[summarizeCollection(collection)]}
           badge={<Chevron />}
           onPress={() => openScreen('Collection', collection)}
         />

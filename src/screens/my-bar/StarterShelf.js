@@ -3,20 +3,20 @@ import { useMemo } from 'react';
 import { ChipGroup, ToggleChip } from '../../components/Chip.js';
 import { Section } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
-import { listMostUsedIngredients } from '../../domain/availability.js';
+import { getAvailability, listMostUsedIngredients } from '../../domain/availability.js';
 import { useCatalogIndex, useStockedIds, useUserStore } from '../../hooks/useStores.js';
 import { useVisitState } from '../../hooks/useVisitState.js';
 
 const INGREDIENT_COUNT = 20;
 
-/** Offers the most used ingredients to an empty inventory, and stays while the user ticks them. */
+/** Offers the most used ingredients until a drink can be made and the user has left the screen. */
 export function StarterShelf() {
   const index = useCatalogIndex();
   const stockedIds = useStockedIds();
   const setIngredientStocked = useUserStore((state) => state.setIngredientStocked);
   const [isInUse, setIsInUse] = useVisitState(false);
   const ingredients = useMemo(() => listMostUsedIngredients(index, INGREDIENT_COUNT), [index]);
-  if (stockedIds.size > 0 && !isInUse) return null;
+  if (getAvailability(index, stockedIds).makeableRecipes.size > 0 && !isInUse) return null;
 
   function toggleStock(id) {
     setIsInUse(true);

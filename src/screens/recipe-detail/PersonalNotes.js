@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button.js';
 import { Chip, ChipGroup } from '../../components/Chip.js';
+import { DiscardGuard } from '../../components/DiscardGuard.js';
 import { TextField } from '../../components/Field.js';
 import { JournalEntryRow } from '../../components/JournalEntryRow.js';
 import { Section } from '../../components/Section.js';
@@ -100,14 +101,20 @@ function CommentField({ recipeId, comment }) {
   }
 
   return (
-    <TextField
-      label="My comment"
-      placeholder="Your own tweaks, brands and reminders"
-      multiline
-      value={text}
-      errorMessage={validateText(text)}
-      onChangeText={changeText}
-    />
+    <>
+      <TextField
+        label="My comment"
+        placeholder="Your own tweaks, brands and reminders"
+        multiline
+        value={text}
+        errorMessage={validateText(text)}
+        onChangeText={changeText}
+      />
+      <DiscardGuard
+        isEnabled={Boolean(validateText(text))}
+        message="Your comment is too long to be saved."
+      />
+    </>
   );
 }
 

@@ -96,6 +96,13 @@ test('a comment past the limit stays in the field with a message', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Comment can be at most 2000 characters');
 });
 
+test('going back asks before dropping a comment past the limit', async () => {
+  await openDaiquiri();
+  await enterText('My comment', 'a'.repeat(2001));
+  await pressButton('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('a list created in place holds the recipe', async () => {
   await openDaiquiri();
   await pressButton('Add to list');

@@ -7,12 +7,11 @@ import { Text } from '../../components/Text.js';
 /** How to make one version of a drink: lines, method, glass and garnish. */
 export function RecipeSpec({
   recipe: { lines, method, isMethodUnrecorded, glass, garnish },
-  servings,
-  describeChange,
+  ...lineProps
 }) {
   return (
     <>
-      <IngredientLines lines={lines} servings={servings} describeChange={describeChange} />
+      <IngredientLines lines={lines} {...lineProps} />
       <Section title={isMethodUnrecorded ? 'Today’s method' : 'Method'}>
         <Text>{method}</Text>
         <View style={styles.facts}>

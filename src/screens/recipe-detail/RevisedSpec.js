@@ -17,7 +17,8 @@ export function RevisedSpec({ recipe, servings }) {
   const styles = useStyles();
   const { ingredientsById } = useCatalogIndex();
   const unit = useUnit();
-  const { isDetailWide } = useLayout();
+  const { isTwoPane, isShort, isDetailWide, isDetailCompact } = useLayout();
+  const hasColumns = isTwoPane && !isShort && !isDetailCompact;
   const [versionKey, setVersionKey] = useState('current');
   const versions = {
     current: { label: 'Now', spec: recipe },
@@ -26,6 +27,7 @@ export function RevisedSpec({ recipe, servings }) {
   const renderSpec = ({ spec }) => (
     <RecipeSpec
       recipe={spec}
+      isNarrow={hasColumns && !isDetailWide}
       servings={servings}
       describeChange={(line) =>
         describeLineChange(recipe, line, { ingredientsById, unit, servings })
@@ -35,7 +37,7 @@ export function RevisedSpec({ recipe, servings }) {
 
   return (
     <>
-      {isDetailWide ? (
+      {hasColumns ? (
         <View style={styles.columns}>
           {Object.values(versions).map((version) => (
             <View key={version.label} style={styles.column}>

@@ -14,6 +14,7 @@ import { formatYearRange } from '../../domain/years.js';
 import { useListState } from '../../hooks/useListState.js';
 import { usePane } from '../../hooks/usePane.js';
 import { useCatalogIndex, useUserState } from '../../hooks/useStores.js';
+import { NoMatches } from '../filters/NoMatches.js';
 
 const getSurnameInitial = ({ recipes }) =>
   toSortKey(recipes[0].creatorSortName).charAt(0).toUpperCase();
@@ -59,17 +60,21 @@ export function CreatorsView() {
           />
         )}
         emptyState={
-          <EmptyState
-            icon="account-search-outline"
-            title="No creators match"
-            message="This view searches creators’ names only."
-          >
-            <Button
-              label="Search all recipes"
-              variant="filled"
-              onPress={() => updateListState({ view: 'all' })}
-            />
-          </EmptyState>
+          searchText === '' ? (
+            <NoMatches />
+          ) : (
+            <EmptyState
+              icon="account-search-outline"
+              title="No creators match"
+              message="This view searches creators’ names only."
+            >
+              <Button
+                label="Search all recipes"
+                variant="filled"
+                onPress={() => updateListState({ view: 'all' })}
+              />
+            </EmptyState>
+          )
         }
       />
     </>

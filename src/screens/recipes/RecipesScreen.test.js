@@ -59,6 +59,14 @@ test('sorting by creator orders by surname, unknown last', async () => {
   expect(listRowTitles()).toEqual(['Hanky Panky', 'Daiquiri', 'Penicillin', 'Gimlet']);
 });
 
+test('returning to the default order keeps later searches ranked', async () => {
+  await renderApp();
+  await pressButton('Sort: Name');
+  await pressByRole('menuitem', 'Name, A to Z');
+  await enterSearch('gin');
+  expect(screen.getByText('Best match')).toBeOnTheScreen();
+});
+
 test('a spirit tile and a type tile combine', async () => {
   await renderApp();
   await openView('Spirits');

@@ -20,13 +20,15 @@ export function SortMenu({ appliedSort }) {
     icon: isApplied ? 'check' : undefined,
     onPress: () => updateListState({ sort }),
   });
-  const items = SORT_OPTIONS.map(({ label, ...sort }) =>
-    createItem(
+  const items = SORT_OPTIONS.map(({ label, ...sort }, optionIndex) => {
+    // Picking the default order outside a search must not switch ranking off for later searches.
+    const isDefault = optionIndex === 0 && searchText === '';
+    return createItem(
       label,
-      sort,
+      isDefault ? null : sort,
       sort.key === appliedSort.key && sort.direction === appliedSort.direction,
-    ),
-  );
+    );
+  });
   const relevanceItem = createItem(KEY_LABELS.relevance, null, appliedSort.key === 'relevance');
   return (
     <Menu

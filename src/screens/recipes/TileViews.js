@@ -5,7 +5,9 @@ import { Thumbnail } from '../../components/Photo.js';
 import { ScrollList } from '../../components/ScrollList.js';
 import { Text } from '../../components/Text.js';
 import { groupRecipes } from '../../domain/browse.js';
+import { sortByKey } from '../../domain/collections.js';
 import { formatCount } from '../../domain/recipeText.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useListState } from '../../hooks/useListState.js';
 import { useRecipeQuery } from '../../hooks/useRecipeQuery.js';
 import { DEFAULT_PILL_COLOR, getCategoryColor } from '../../theme/pillColors.js';
@@ -39,12 +41,13 @@ export function TypesView() {
 
 function TileGrid({ grouping, filterGroup, scope, getColor }) {
   const [{ filters }, updateListState] = useListState();
+  const { isShort } = useLayout();
   const { recipes } = useRecipeQuery(scope);
   return (
     <ScrollList
       items={groupRecipes(recipes, grouping)}
       getKey={({ value }) => value}
-      numColumns={2}
+      numColumns={isShort ? 4 : 2}
       contentContainerStyle={styles.grid}
       renderItem={(group) => (
         <Tile
@@ -60,13 +63,20 @@ function TileGrid({ grouping, filterGroup, scope, getColor }) {
   );
 }
 
+/** The group's namesake, or else its classic with the fewest lines, as the most typical drink. */
+function selectCoverRecipe(value, recipes) {
+  const namesake = recipes.find(({ name }) => name.toLowerCase() === value.toLowerCase());
+  const classics = recipes.filter(
+    ({ creator, source, garnish, spirits }) =>
+      source === 'classic' && creator && garnish && spirits.length === 1,
+  );
+  return namesake ?? sortByKey(classics, ({ lines }) => lines.length)[0] ?? recipes[0];
+}
+
 function Tile({ group: { value, recipes }, color, onPress }) {
-  const coverRecipe =
-    recipes.find(({ name }) => name.toLowerCase() === value.toLowerCase()) ??
-    recipes[Math.floor(recipes.length / 2)];
   return (
     <Card style={styles.tile} onPress={onPress}>
-      <Thumbnail subject={coverRecipe} style={styles.picture} />
+      <Thumbnail subject={selectCoverRecipe(value, recipes)} style={styles.picture} />
       <View style={[styles.caption, { borderColor: color }]}>
         <Text variant="heading">{value}</Text>
         <Text variant="caption" color="secondaryText">

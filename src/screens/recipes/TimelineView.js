@@ -6,6 +6,7 @@ import { DecadeChart } from '../../components/DecadeChart.js';
 import { Text } from '../../components/Text.js';
 import { groupRecipes } from '../../domain/browse.js';
 import { formatDecade, getYearBounds } from '../../domain/years.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useRecipeQuery } from '../../hooks/useRecipeQuery.js';
 import { useServices } from '../../hooks/useStores.js';
 import { createStyles } from '../../theme/createStyles.js';
@@ -18,6 +19,7 @@ const AXIS_YEARS = [1800, 1850, 1900, 1950, 2000];
 /** The drinks per decade, over the drinks in date order. A bar or chip scrolls to its decade. */
 export function TimelineView() {
   const styles = useStyles();
+  const { isShort } = useLayout();
   const listRef = useRef(null);
   const bounds = getYearBounds(useServices().getTime());
   const decades = groupRecipes(useRecipeQuery(DATE_ORDER_SCOPE).recipes, 'decade');
@@ -25,7 +27,7 @@ export function TimelineView() {
   const scrollToDecade = (decade) => listRef.current.scrollToSection(formatDecade(decade));
   return (
     <>
-      {decades.length > 0 && (
+      {decades.length > 0 && !isShort && (
         <>
           <View style={styles.chart}>
             <DecadeChart

@@ -28,7 +28,7 @@ export function BackupSection() {
     showNotice(
       changedRowCount > 0
         ? `Restored ${formatCount(changedRowCount, 'record')}`
-        : 'This device already has everything in that backup',
+        : 'Nothing in that backup is newer than this device’s records. What you deleted since stays deleted.',
     );
   });
 

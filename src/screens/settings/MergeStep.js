@@ -1,4 +1,7 @@
+import { useState } from 'react';
+
 import { Button } from '../../components/Button.js';
+import { ConfirmDialog } from '../../components/Dialog.js';
 import { ErrorText } from '../../components/ErrorText.js';
 import { Text } from '../../components/Text.js';
 import { formatCount } from '../../domain/recipeText.js';
@@ -13,6 +16,13 @@ export function MergeStep({ email, localRecordCount }) {
     errorMessage,
   } = useAsyncAction(useAccountStore((state) => state.resolveMerge));
   const localRecords = formatCount(localRecordCount, 'record');
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmRemoval() {
+    setIsConfirming(false);
+    resolveMerge('useAccount');
+  }
+
   return (
     <>
       <Text>
@@ -40,10 +50,19 @@ export function MergeStep({ email, localRecordCount }) {
             label="Use the account’s records"
             variant="destructive"
             disabled={isBusy}
-            onPress={() => resolveMerge('useAccount')}
+            onPress={() => setIsConfirming(true)}
           />
         }
       />
+      {isConfirming && (
+        <ConfirmDialog
+          title={`Remove ${localRecords} from this device?`}
+          message="This cannot be undone."
+          confirmLabel="Remove"
+          onConfirm={confirmRemoval}
+          onDismiss={() => setIsConfirming(false)}
+        />
+      )}
       <ErrorText message={errorMessage} />
     </>
   );
