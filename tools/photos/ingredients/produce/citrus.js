@@ -1,4 +1,5 @@
 import { CITRUS_COLORS, getCitrusTexture } from '../../studio/citrusTexture.js';
+import { formatColor } from '../../studio/pov.js';
 import { formatBumpMap, formatImageMap } from '../../studio/texture.js';
 import {
   formatColorMap,
@@ -23,8 +24,8 @@ const CITRUS_SHAPES = {
 const PITH_COLOR = '#fbeed0';
 const LEAF_PROBABILITY = 0.6;
 
-/** `pulpColor` recolours the pulp by its brightness and leaves the rind as it is. */
-function formatFlesh(texture, radius, pulpColor) {
+/** With `pulpColor`, the texture is recoloured by its brightness and ringed with `zestColor`. */
+function formatFlesh(texture, { radius, zestColor, pulpColor }) {
   const placement = `translate -.5 scale ${radius * 2.06}`;
   const image = `${formatImageMap(texture)} ${placement}`;
   const normal = `${formatBumpMap(texture, 1.6)} ${placement}`;
@@ -36,7 +37,7 @@ function formatFlesh(texture, radius, pulpColor) {
     [0.86, PITH_COLOR],
   ];
   const pigment = `pigment_pattern{spherical scale ${radius}}
-    pigment_map{[.08 ${image}][.12 pigment_pattern{${image}} ${formatColorMap(stops)}]}`;
+    pigment_map{[.02 ${formatColor(zestColor)}][.08 ${formatColor(PITH_COLOR)}][.12 pigment_pattern{${image}} ${formatColorMap(stops)}]}`;
   return formatMaterial({ pigment, finish: 'moist', normal });
 }
 
@@ -70,7 +71,7 @@ function createCitrus(fruit, { color = CITRUS_COLORS[fruit].zest, accent, random
   ]);
   const texture = getCitrusTexture(fruit);
   const cutRadius = radius * 0.94;
-  const flesh = formatFlesh(texture, cutRadius, accent);
+  const flesh = formatFlesh(texture, { radius: cutRadius, zestColor: color, pulpColor: accent });
   return arrangeWithCut(
     whole,
     createCrosswiseCut({ radius: cutRadius, depth: cutRadius, skin, flesh, textures: [texture] }),

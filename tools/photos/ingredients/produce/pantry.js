@@ -208,7 +208,7 @@ function createChocolate({ color = '#54301f' }) {
     placePart(createBar(2, 1), { heading: -14, lift: 0.9, z: 0.5 }),
     placePart(createBar(1, 1), { heading: -20, x: 4.6, z: -5.2 }),
   ]);
-  return { part, elevation: 40 };
+  return { part, elevation: 36 };
 }
 
 function createBacon({ color = '#9c3024', accent = '#ecc8a4' }) {
