@@ -9,14 +9,14 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
 /**
- * The small picture of a recipe or ingredient. It is bundled with the app, except for a picture
- * that a later release added, whose full version is fetched.
+ * The small picture of a recipe or ingredient, bundled with the app. The full picture is fetched
+ * instead when a later release added it, or when it is drawn large.
  */
-export function Thumbnail({ subject: { photoKey, name }, style }) {
+export function Thumbnail({ subject: { photoKey, name }, isLarge = false, style }) {
   const styles = useStyles();
   const thumbnail = useServices().bundledCatalog.thumbnails[photoKey];
-  const uri = usePhotoUri(thumbnail ? null : photoKey);
-  const source = thumbnail ?? uri;
+  const uri = usePhotoUri(thumbnail && !isLarge ? null : photoKey);
+  const source = uri ?? thumbnail;
   return (
     <View aria-hidden style={[styles.frame, style ?? styles.thumbnail]}>
       {source && (
@@ -28,7 +28,7 @@ export function Thumbnail({ subject: { photoKey, name }, style }) {
           style={styles.image}
         />
       )}
-      {source === null && (
+      {!source && uri === null && (
         <Text
           color="secondaryText"
           numberOfLines={3}

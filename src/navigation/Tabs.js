@@ -32,6 +32,8 @@ export function Tabs() {
         headerShown: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        // Five scaled labels cannot fit the bar.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,

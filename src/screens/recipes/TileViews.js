@@ -41,13 +41,12 @@ export function TypesView() {
 
 function TileGrid({ grouping, filterGroup, scope, getColor }) {
   const [{ filters }, updateListState] = useListState();
-  const { isShort } = useLayout();
   const { recipes } = useRecipeQuery(scope);
   return (
     <ScrollList
       items={groupRecipes(recipes, grouping)}
       getKey={({ value }) => value}
-      numColumns={isShort ? 4 : 2}
+      numColumns={2}
       contentContainerStyle={styles.grid}
       renderItem={(group) => (
         <Tile
@@ -63,7 +62,7 @@ function TileGrid({ grouping, filterGroup, scope, getColor }) {
   );
 }
 
-/** The group's namesake, or else its classic with the fewest lines, as the most typical drink. */
+/** A typical drink: the group's namesake, or its simplest credited and garnished classic. */
 function selectCoverRecipe(value, recipes) {
   const namesake = recipes.find(({ name }) => name.toLowerCase() === value.toLowerCase());
   const classics = recipes.filter(
@@ -74,11 +73,18 @@ function selectCoverRecipe(value, recipes) {
 }
 
 function Tile({ group: { value, recipes }, color, onPress }) {
+  const { isShort } = useLayout();
   return (
     <Card style={styles.tile} onPress={onPress}>
-      <Thumbnail subject={selectCoverRecipe(value, recipes)} style={styles.picture} />
+      <Thumbnail
+        subject={selectCoverRecipe(value, recipes)}
+        isLarge
+        style={{ width: '100%', aspectRatio: isShort ? 2 : 1 }}
+      />
       <View style={[styles.caption, { borderColor: color }]}>
-        <Text variant="heading">{value}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={1.4}>
+          {value}
+        </Text>
         <Text variant="caption" color="secondaryText">
           {formatCount(recipes.length, 'recipe')}
         </Text>
@@ -90,6 +96,5 @@ function Tile({ group: { value, recipes }, color, onPress }) {
 const styles = StyleSheet.create({
   grid: { padding: 6 },
   tile: { margin: 6, padding: 0, gap: 0, overflow: 'hidden' },
-  picture: { width: '100%', aspectRatio: 1 },
   caption: { paddingHorizontal: 10, paddingVertical: 8, borderTopWidth: 4 },
 });
