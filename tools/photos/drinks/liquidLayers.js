@@ -1,5 +1,5 @@
 import { createLiquidObject, formatLightFalloff, getMediaCoefficients } from '../studio/liquid.js';
-import { createRange, lerp, smoothstep } from '../studio/math.js';
+import { createRange, lerp, scaleVector, smoothstep } from '../studio/math.js';
 import { formatColor, formatNumber } from '../studio/pov.js';
 
 /** Where a layer starts to show and where it is pure, as fractions of the drink's height. */
@@ -17,11 +17,16 @@ const MIN_VISIBLE_CLOUDINESS = 0.07;
 /** No light passes through an opaque vessel, so a clearer drink in it would look black. */
 const MIN_CLOUDINESS_IN_OPAQUE_VESSEL = 0.5;
 
+/** With no ice to interrupt it, a pale, cloudy drink's emission overexposes unless it is dimmed. */
+const MILKY_DRINK = { minCloudiness: 0.5, minGreen: 0.7, brightness: 0.84 };
+
 function getLayerAppearance({ color, cloudiness }, { vessel, ice }) {
   const minCloudiness = vessel.material === 'glass' ? 0 : MIN_CLOUDINESS_IN_OPAQUE_VESSEL;
   const visibleCloudiness = cloudiness < MIN_VISIBLE_CLOUDINESS ? 0 : cloudiness;
+  const isMilky = cloudiness > MILKY_DRINK.minCloudiness && color[1] > MILKY_DRINK.minGreen;
+  const brightness = isMilky && ice === 'none' ? MILKY_DRINK.brightness : 1;
   return {
-    color,
+    color: scaleVector(color, brightness),
     cloudiness: Math.max(visibleCloudiness, minCloudiness),
     depth: DEPTH_BY_ICE[ice],
   };

@@ -32,6 +32,7 @@ export function createServing(drink) {
     foam,
     vessel,
     isSparkling,
+    hasCubes: drink.ice === 'cube' || drink.ice === 'large',
     level: fillHeight - (foam ? FOAM_STYLES[foam].thickness : 0),
     surfaceHeight: hasFizzHead ? vessel.rimHeight + FIZZ_HEAD_RISE : fillHeight,
     surfaceRadius: getRadiusAt(vessel.inner, fillHeight),

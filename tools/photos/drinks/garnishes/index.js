@@ -60,10 +60,10 @@ function defineTwist(fruit) {
   return { anchor: 'rim', build: (serving, slot) => createTwist(fruit, serving, slot) };
 }
 
-/** A half wheel stands among cubes, and sits on the rim of any other drink. */
+/** A half wheel stands among the cubes, unless a mint sprig does. Otherwise it sits on the rim. */
 function defineSlice(fruit) {
   const build = (serving, slot) =>
-    serving.ice === 'cube' || serving.ice === 'large'
+    serving.hasCubes && !serving.garnishes.includes('mint sprig')
       ? placeInside(createCitrusSlice(fruit), serving, {
           azimuth: slot.azimuth + 25,
           inset: 2.4,

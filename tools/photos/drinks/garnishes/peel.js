@@ -86,8 +86,7 @@ function createTuckedTwist(fruit, serving, { azimuth }) {
 }
 
 export function createTwist(fruit, serving, slot) {
-  const hasCubes = serving.ice === 'cube' || serving.ice === 'large';
-  return (hasCubes ? createTuckedTwist : createRimTwist)(fruit, serving, slot);
+  return (serving.hasCubes ? createTuckedTwist : createRimTwist)(fruit, serving, slot);
 }
 
 /** The peel of a whole lemon, wound down the inside of the wall, with its end over the rim. */
