@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { formatCount } from '../domain/recipeText.js';
+import { formatCount } from '../domain/formatCount.js';
 import { usePane, useSelectedId } from '../hooks/usePane.js';
 import { useIsStocked } from '../hooks/useStores.js';
 import { Thumbnail } from './Photo.js';

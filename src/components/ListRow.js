@@ -1,4 +1,4 @@
-import { formatCount } from '../domain/recipeText.js';
+import { formatCount } from '../domain/formatCount.js';
 import { useCatalogIndex } from '../hooks/useStores.js';
 import { IconTile, Thumbnail } from './Photo.js';
 import { Row } from './Row.js';

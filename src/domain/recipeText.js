@@ -3,11 +3,6 @@ import { formatIngredientInSentence } from './ingredientNames.js';
 
 const MAX_NAMED_MISSING_COUNT = 2;
 
-/** "1 recipe" or "2 recipes". */
-export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count} ${count === 1 ? singular : plural}`;
-}
-
 /** "1934", "c. 1919", or null for an undated recipe. */
 export function formatYear({ year, isYearApproximate }) {
   if (year === null) return null;

@@ -1,4 +1,4 @@
-import { formatCount } from '../../domain/recipeText.js';
+import { formatCount } from '../../domain/formatCount.js';
 
 /** What each book status means, in one sentence. */
 export const STATUS_MEANINGS = {

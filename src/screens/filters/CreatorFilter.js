@@ -4,7 +4,7 @@ import { Button } from '../../components/Button.js';
 import { Thumbnail } from '../../components/Photo.js';
 import { PickerSheet } from '../../components/PickerSheet.js';
 import { listDistinct, sortByKey } from '../../domain/collections.js';
-import { formatCount } from '../../domain/recipeText.js';
+import { formatCount } from '../../domain/formatCount.js';
 import { searchCreators } from '../../domain/search/creatorSearch.js';
 import { useCatalogIndex } from '../../hooks/useStores.js';
 import { ValueFilter } from './ValueFilter.js';

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text.js';
 import { BOOK_STATUS_LABELS } from '../../domain/bookComparison.js';
 import { countFacets } from '../../domain/facets.js';
 import { EMPTY_FILTERS, FLAG_STATE_LABELS, SOURCE_LABELS } from '../../domain/filters.js';
-import { formatCount } from '../../domain/recipeText.js';
+import { formatCount } from '../../domain/formatCount.js';
 import { applyScope } from '../../hooks/useRecipeQuery.js';
 import { useCatalogIndex, useUserState } from '../../hooks/useStores.js';
 import { createStyles } from '../../theme/createStyles.js';

@@ -6,9 +6,9 @@ import { PickerSheet } from '../../components/PickerSheet.js';
 import { Section } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
 import { listAppliedFilters, toggleFilterValue } from '../../domain/filters.js';
+import { formatCount } from '../../domain/formatCount.js';
 import { rankIngredients } from '../../domain/ingredientQuery.js';
 import { queryRecipes } from '../../domain/recipeQuery.js';
-import { formatCount } from '../../domain/recipeText.js';
 import { useCatalogIndex, useUserState } from '../../hooks/useStores.js';
 
 const GROUP_LABELS = {

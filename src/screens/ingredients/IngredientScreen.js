@@ -14,7 +14,7 @@ import { Section } from '../../components/Section.js';
 import { StockCheckbox } from '../../components/StockCheckbox.js';
 import { Text } from '../../components/Text.js';
 import { UnitControl } from '../../components/UnitControl.js';
-import { formatCount } from '../../domain/recipeText.js';
+import { formatCount } from '../../domain/formatCount.js';
 import { usePane } from '../../hooks/usePane.js';
 import { useCatalogIndex, useIsStocked } from '../../hooks/useStores.js';
 import { createStyles } from '../../theme/createStyles.js';

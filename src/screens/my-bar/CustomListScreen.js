@@ -12,7 +12,7 @@ import { describeSavedRecipe, SavedRecipeRow } from '../../components/RecipeRow.
 import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
 import { ScrollList } from '../../components/ScrollList.js';
-import { formatCount } from '../../domain/recipeText.js';
+import { formatCount } from '../../domain/formatCount.js';
 import { usePane } from '../../hooks/usePane.js';
 import { useCatalogIndex, useNoticeStore, useUserStore } from '../../hooks/useStores.js';
 import { MoveButtons } from './MoveButtons.js';

@@ -2,8 +2,8 @@ import { Chevron } from '../../components/Icon.js';
 import { IconTile } from '../../components/Photo.js';
 import { Row } from '../../components/Row.js';
 import { listBuyNext } from '../../domain/availability.js';
+import { formatCount } from '../../domain/formatCount.js';
 import { queryRecipes } from '../../domain/recipeQuery.js';
-import { formatCount } from '../../domain/recipeText.js';
 import { usePane } from '../../hooks/usePane.js';
 import { useCatalogIndex, useUserState } from '../../hooks/useStores.js';
 

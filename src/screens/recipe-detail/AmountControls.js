@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton.js';
 import { Text } from '../../components/Text.js';
 import { UnitControl } from '../../components/UnitControl.js';
-import { formatCount } from '../../domain/recipeText.js';
+import { formatCount } from '../../domain/formatCount.js';
 import { createStyles } from '../../theme/createStyles.js';
 import { RADII, ROW_GUTTER } from '../../theme/metrics.js';
 

@@ -6,7 +6,7 @@ import { ScrollList } from '../../components/ScrollList.js';
 import { Text } from '../../components/Text.js';
 import { groupRecipes } from '../../domain/browse.js';
 import { sortByKey } from '../../domain/collections.js';
-import { formatCount } from '../../domain/recipeText.js';
+import { formatCount } from '../../domain/formatCount.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useListState } from '../../hooks/useListState.js';
 import { useRecipeQuery } from '../../hooks/useRecipeQuery.js';

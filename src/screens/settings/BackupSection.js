@@ -4,7 +4,7 @@ import { Button } from '../../components/Button.js';
 import { ErrorText } from '../../components/ErrorText.js';
 import { Section } from '../../components/Section.js';
 import { checkBackupSize } from '../../domain/backup.js';
-import { formatCount } from '../../domain/recipeText.js';
+import { formatCount } from '../../domain/formatCount.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useNoticeStore, useServices, useUserStore } from '../../hooks/useStores.js';
 import { StatusCard } from './StatusCard.js';

@@ -2,7 +2,7 @@ import { Button } from '../../components/Button.js';
 import { ErrorText } from '../../components/ErrorText.js';
 import { Section } from '../../components/Section.js';
 import { formatDate } from '../../domain/dateText.js';
-import { formatCount } from '../../domain/recipeText.js';
+import { formatCount } from '../../domain/formatCount.js';
 import { useCatalogStore } from '../../hooks/useStores.js';
 import { StatusCard } from './StatusCard.js';
 

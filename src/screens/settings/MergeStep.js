@@ -4,7 +4,7 @@ import { Button } from '../../components/Button.js';
 import { ConfirmDialog } from '../../components/Dialog.js';
 import { ErrorText } from '../../components/ErrorText.js';
 import { Text } from '../../components/Text.js';
-import { formatCount } from '../../domain/recipeText.js';
+import { formatCount } from '../../domain/formatCount.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useAccountStore } from '../../hooks/useStores.js';
 import { StatusCard } from './StatusCard.js';

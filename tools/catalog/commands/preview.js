@@ -1,4 +1,4 @@
-import { formatCount } from '../../../src/domain/recipeText.js';
+import { formatCount } from '../../../src/domain/formatCount.js';
 import { describeChanges, summarizeContent } from '../release/describeChanges.js';
 import { needsNewRelease, readHistory } from '../release/history.js';
 import { listNewlyRetiredRecipes } from '../release/retirement.js';

@@ -1,6 +1,6 @@
 import { formatBookChange } from '../../../src/domain/bookChangeText.js';
 import { BOOK_STATUS_LABELS, compareWithBook } from '../../../src/domain/bookComparison.js';
-import { formatCount } from '../../../src/domain/recipeText.js';
+import { formatCount } from '../../../src/domain/formatCount.js';
 import { indexRows } from '../rows.js';
 import { joinRecipeLines, listChangedFields, listPhotoKeys } from './content.js';
 

@@ -1,4 +1,4 @@
-import { formatCount } from '../../../src/domain/recipeText.js';
+import { formatCount } from '../../../src/domain/formatCount.js';
 import { CatalogError } from '../CatalogError.js';
 import { indexRows, sortRows } from '../rows.js';
 import { formatTruncatedList } from '../text.js';

@@ -1,6 +1,6 @@
-import { formatCount } from '../../../src/domain/recipeText.js';
 import { statSync } from 'node:fs';
 
+import { formatCount } from '../../../src/domain/formatCount.js';
 import { CatalogError } from '../CatalogError.js';
 import { buildContent } from './buildContent.js';
 import { ProblemLog } from './ProblemLog.js';

@@ -1,8 +1,8 @@
-import { formatCount } from '../../../src/domain/recipeText.js';
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { formatCount } from '../../../src/domain/formatCount.js';
 import { listFileNames } from '../files.js';
 import { isReadableImage, UNREADABLE_PHOTO_MESSAGE } from '../images.js';
 import { mapWithProgress } from '../progress.js';
