@@ -1,20 +1,51 @@
 import { buildIndex } from '../../testing/buildIndex.js';
 import { findRecipesContaining } from './ingredientContents.js';
 
-const index = buildIndex({
-  recipes: [
-    { name: 'Flip', lines: ['egg'] },
-    { name: 'Gin Fizz', lines: ['gin', 'egg-white'] },
-    { name: 'Mule', lines: ['ginger-beer'] },
-  ],
+function containsIngredient(recipe, ingredientId) {
+  const index = buildIndex({
+    recipes: [{ name: 'Drink', ...recipe }],
+    ingredients: [{ id: ingredientId }],
+  });
+  return findRecipesContaining(index, [ingredientId]).size === 1;
+}
+
+test.each([
+  ['egg-white', 'egg'],
+  ['citrus-vodka', 'vodka'],
+  ['white-peach-puree', 'peach'],
+  ['blood-orange-juice', 'orange-juice'],
+  ['cranberry-juice', 'cranberries'],
+  ['green-grapes', 'grape'],
+  ['ginger-beer', 'ginger'],
+  ['ginger-beer', 'ginger-beer'],
+  ['orange-bitters', 'orange-bitters'],
+])('%s contains %s', (lineId, ingredientId) => {
+  expect(containsIngredient({ lines: [lineId] }, ingredientId)).toBe(true);
 });
 
-const findNamesContaining = (id) => [...findRecipesContaining(index, [id])].map(({ name }) => name);
-
-test('an ingredient that is named after another contains it', () => {
-  expect(findNamesContaining('egg')).toEqual(['Flip', 'Gin Fizz']);
+test.each([
+  ['ginger-beer', 'gin'],
+  ['ginger-beer', 'beer'],
+  ['cream-of-coconut', 'cream'],
+  ['cream-sherry', 'cream'],
+  ['tonic-water', 'water'],
+  ['orange-bitters', 'orange'],
+  ['red-wine-vinegar', 'red-wine'],
+])('%s does not contain %s', (lineId, ingredientId) => {
+  expect(containsIngredient({ lines: [lineId] }, ingredientId)).toBe(false);
 });
 
-test('a name must start with the whole words of the other', () => {
-  expect(findNamesContaining('gin')).toEqual(['Gin Fizz']);
+test('a recipe contains its base spirit', () => {
+  expect(containsIngredient({ baseSpirit: 'Brandy', lines: ['pisco'] }, 'brandy')).toBe(true);
+});
+
+test('an ingredient contains the base spirit that is its category', () => {
+  const index = buildIndex({
+    recipes: [
+      { name: 'Sidecar', baseSpirit: 'Brandy' },
+      { name: 'Rose', lines: ['kirsch'] },
+    ],
+    ingredients: [{ id: 'brandy' }, { id: 'kirsch', category: 'Brandy' }],
+  });
+  expect(findRecipesContaining(index, ['brandy'])).toEqual(new Set(index.recipes));
 });

@@ -14,19 +14,24 @@ const RELEVANCE_SORT = { key: 'relevance', direction: 'desc' };
  * @param query `filters` may be partial. A null `sort` is relevance while searching, else name.
  * @param userState Sets of ids, each optional. They are cached by identity, so never mutate one.
  * @returns `recipes` (shared between calls: do not mutate), `correctedText` (null unless a typo was
- *   corrected) and the `sort` that was applied.
+ *   corrected), `exclusionLabels` (names of what the text excluded) and the applied `sort`.
  */
 export function queryRecipes(index, { searchText = '', filters, sort = null } = {}, userState) {
   const search = searchRecipes(index, searchText);
   const conditions = listFilterConditions(index, filters, userState);
-  const { correctedText, scores } = search;
+  const { correctedText, exclusionLabels, scores } = search;
 
   if (scores && !sort) {
     const recipes = sortByScore(applyConditions(search.recipes, conditions), scores);
-    return { recipes, correctedText, sort: RELEVANCE_SORT };
+    return { recipes, correctedText, exclusionLabels, sort: RELEVANCE_SORT };
   }
   const appliedSort = sort ?? NAME_SORT;
   const sortedRecipes = getSortedRecipes(index, appliedSort);
   const matches = scores ? sortedRecipes.filter((recipe) => scores.has(recipe)) : sortedRecipes;
-  return { recipes: applyConditions(matches, conditions), correctedText, sort: appliedSort };
+  return {
+    recipes: applyConditions(matches, conditions),
+    correctedText,
+    exclusionLabels,
+    sort: appliedSort,
+  };
 }

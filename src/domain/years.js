@@ -18,6 +18,12 @@ export function formatDecade(decade) {
   return `${decade}s`;
 }
 
+/** "19th century" for a `year` from 1800 to 1899. */
+export function formatCentury(year) {
+  const century = Math.floor(year / 100) + 1;
+  return `${century}${century === 21 ? 'st' : 'th'} century`;
+}
+
 /** "1934", "1930s" or "1920–1933". */
 export function formatYearRange({ from, to }) {
   if (from === to) return String(from);

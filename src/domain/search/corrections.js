@@ -4,12 +4,16 @@ import { findByPrefix, getSearchIndex } from './searchIndex.js';
 
 const MAX_ALTERNATIVES = 4;
 const PREFIX_PENALTY = 0.5;
+const MIN_NEGATED_WORD_LENGTH = 5;
 
 /**
  * Yields the word lists that `words` may have been meant as, likeliest first. `terms` are the
  * resolved words. A word that the catalog knows is only respelled to complete a recipe's name.
  */
 export function* generateCorrections(index, words, terms) {
+  // A short word is one edit from too many others: "no nuts" must not become "no nutmeg".
+  if (terms.some(({ word, isNegated }) => isNegated && word.length < MIN_NEGATED_WORD_LENGTH))
+    return;
   const { vocabulary } = getSearchIndex(index);
   yield* listDecadeCorrections(words);
   yield* listJoinedWordCorrections(vocabulary, words);

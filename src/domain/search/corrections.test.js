@@ -1,4 +1,4 @@
-import { buildIndex, searchNames } from '../../../testing/buildIndex.js';
+import { buildIndex } from '../../../testing/buildIndex.js';
 import { queryRecipes } from '../recipeQuery.js';
 
 const index = buildIndex({
@@ -38,7 +38,10 @@ test('the correction that agrees with the other words is chosen', () => {
 });
 
 test('text that matches is not corrected', () => {
-  expect(searchNames(index, 'milk')).toEqual(['Eggnog']);
+  expect(queryRecipes(index, { searchText: 'milk' })).toMatchObject({
+    recipes: [{ name: 'Eggnog' }],
+    correctedText: null,
+  });
 });
 
 test.each([

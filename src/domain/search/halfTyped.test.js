@@ -16,6 +16,13 @@ test.each([
   "1930's",
   '1933-2005',
   '1933 to 2005',
+  '1930s-40s',
+  'between 1920 and 1933',
+  'from 1920 to 1933',
+  '19th century',
+  '21st century',
+  'sour no scotch',
+  'anything with lime',
   'before 1900',
   'rum before 1900',
   'after 2000',
@@ -36,6 +43,8 @@ test.each([
 test.each([
   ['193', ['Hotel Nacional']],
   ['1920-19', ['Hotel Nacional', 'Penicillin']],
+  ['between 1920', ['Hotel Nacional', 'Penicillin']],
+  ['19th c', ['Daiquiri']],
   ['p 16', ['Daiquiri']],
 ])('%j already narrows the list to %j', (searchText, expected) => {
   expect(searchNames(index, searchText)).toEqual(expected);
@@ -57,4 +66,8 @@ test('a lone p is the start of a word', () => {
 
 test('a number that cannot start a year must match', () => {
   expect(searchNames(index, 'rum 75')).toEqual([]);
+});
+
+test('the start of a year does not match a century', () => {
+  expect(searchNames(index, '19')).toEqual(['Hotel Nacional']);
 });

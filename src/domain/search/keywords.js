@@ -2,11 +2,28 @@
 export const STOP_WORDS = 'a an and but by from in n number of the with'.split(' ');
 
 /** Stop words only before "with" or "without", because names have them too. */
-export const PLACEHOLDER_NOUNS = ['cocktail', 'cocktails', 'drink', 'drinks', 'one', 'something'];
+export const PLACEHOLDER_NOUNS = [
+  'anything',
+  'cocktail',
+  'cocktails',
+  'drink',
+  'drinks',
+  'one',
+  'something',
+];
 
-export const DATE_KEYWORDS = ['after', 'before', 'since'];
+export const DATE_KEYWORDS = ['after', 'before', 'between', 'since'];
 export const PAGE_KEYWORDS = ['p', 'pp', 'pg', 'page'];
 export const EXCLUSION_KEYWORDS = ['no', 'not', 'without'];
 
+/** Stop words only after a negation: "not too sweet". */
+export const QUANTIFIERS = ['any', 'so', 'too', 'very'];
+
+/** Follows what it excludes: "egg free". */
+export const EXCLUSION_SUFFIX = 'free';
+
 /** These continue an exclusion: "no egg or cream". */
-export const CONJUNCTIONS = ['and', 'or'];
+export const CONJUNCTIONS = ['and', 'nor', 'or'];
+
+/** The words that name nothing by themselves. */
+export const CONNECTIVES = [...STOP_WORDS, ...CONJUNCTIONS, ...EXCLUSION_KEYWORDS];

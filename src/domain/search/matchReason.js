@@ -3,7 +3,7 @@ import { formatIngredientInSentence } from '../ingredientNames.js';
 import { scoreMatch } from './ranking.js';
 import { searchRecipes } from './searchRecipes.js';
 
-const FIELDS_SHOWN_IN_ROW = new Set(['name', 'creator', 'spirit', 'year']);
+const FIELDS_SHOWN_IN_ROW = new Set(['name', 'creator', 'spirit', 'year', 'century']);
 
 /**
  * Why `recipe` matches `searchText`, such as "Sour · With ginger syrup". Null when its row, which

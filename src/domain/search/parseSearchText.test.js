@@ -1,9 +1,4 @@
-import {
-  formatSearchText,
-  MAX_SEARCH_LENGTH,
-  MAX_WORD_COUNT,
-  parseSearchText,
-} from './parseSearchText.js';
+import { formatSearchText, MAX_SEARCH_LENGTH, parseSearchText } from './parseSearchText.js';
 
 test.each([
   ['1930s', 1930, 1939],
@@ -16,6 +11,12 @@ test.each([
   ['1933-1920', 1920, 1933],
   ['1920-33', 1920, 1933],
   ['1920s-1940s', 1920, 1949],
+  ['1940s-1920s', 1920, 1949],
+  ['1920s-30s', 1920, 1939],
+  ['1910s-20s', 1910, 1929],
+  ['1890s-10s', 1890, 1919],
+  ["'20s-'30s", 1920, 1939],
+  ['between 1920 and 1933', 1920, 1933],
   ['before 1900', -Infinity, 1899],
   ['pre-1900', -Infinity, 1899],
   ['after 2000', 2001, Infinity],
@@ -50,8 +51,8 @@ test('text beyond MAX_SEARCH_LENGTH is ignored', () => {
   expect(parseSearchText('x'.repeat(5000)).words).toEqual(['x'.repeat(MAX_SEARCH_LENGTH)]);
 });
 
-test('words beyond MAX_WORD_COUNT are ignored', () => {
-  expect(parseSearchText('x '.repeat(50)).words).toHaveLength(MAX_WORD_COUNT);
+test('words beyond the fourteenth are ignored', () => {
+  expect(parseSearchText('x '.repeat(50)).words).toHaveLength(14);
 });
 
 test('formatSearchText gives text that parses to the same query', () => {

@@ -8,6 +8,7 @@ const FIELD_SCORES = {
   spirit: 40,
   type: 40,
   year: 30,
+  century: 30,
   ingredient: 20,
   style: 10,
 };
@@ -17,6 +18,7 @@ const NAME_START_BONUS = 1;
 const EXACT_INGREDIENT_BONUS = 1000;
 const EXACT_NAME_BONUS = 10000;
 const UNLIKELY_PREFIX_DIVISOR = 10;
+const MAX_RECIPES_ABOVE_PREFIX = 5;
 
 /** Maps each recipe that matches all `terms` (at least one) to its relevance for the typed `words`. */
 export function scoreRecipes(index, terms, words) {
@@ -33,18 +35,28 @@ export function scoreMatch({ field }, isWholeWord) {
   return FIELD_SCORES[field] + (isWholeWord ? WHOLE_WORD_BONUS : 0);
 }
 
-function scoreAttributes(index, { word, matches }, previousTerm) {
-  const { spiritWords, surnames } = getSearchIndex(index);
-  // A spirit or a surname is rarely meant as a prefix: for "gin", gin drinks precede "Ginger Snap".
-  const isPrefixUnlikely = spiritWords.has(word) || surnames.has(word);
+function scoreAttributes(index, term, previousTerm) {
+  const { matches } = term;
+  const prefixDivisor = isPrefixUnlikely(index, term) ? UNLIKELY_PREFIX_DIVISOR : 1;
   return Array.from(matches.keys(), (attribute) => {
     const isWholeWord = matches.get(attribute);
     let score = scoreMatch(attribute, isWholeWord);
-    if (isPrefixUnlikely && !isWholeWord) score /= UNLIKELY_PREFIX_DIVISOR;
+    if (!isWholeWord) score /= prefixDivisor;
     // For "dry vermouth", that ingredient ranks above dry gin with sweet vermouth.
     if (previousTerm?.matches.has(attribute)) score += SAME_ATTRIBUTE_BONUS;
     return { recipes: attribute.recipes, score };
   });
+}
+
+/** A spirit, surname or ingredient is rarely meant as a prefix: "cola" is not "Colada". */
+function isPrefixUnlikely(index, { word, matches }) {
+  const { spiritWords, surnames, ingredientNames } = getSearchIndex(index);
+  if (spiritWords.has(word) || surnames.has(word)) return true;
+  if (!ingredientNames.has(word)) return false;
+  // A common ingredient would push a half-typed name off the screen: "salt" for the Salty Dog.
+  const wholeWordMatches = [...matches.keys()].filter((attribute) => matches.get(attribute));
+  const recipes = new Set([].concat(...wholeWordMatches.map((attribute) => attribute.recipes)));
+  return recipes.size <= MAX_RECIPES_ABOVE_PREFIX;
 }
 
 /** A term adds its best score to each recipe that matched the earlier terms, and drops the rest. */

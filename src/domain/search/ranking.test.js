@@ -33,6 +33,16 @@ test('the drinks of a spirit rank above a name that only starts with it', () => 
   expect(rankNames(recipes, 'gin')).toEqual(['Martini', 'Ginger Snap']);
 });
 
+test('the drinks of a rare ingredient rank above a name that only starts with it', () => {
+  const recipes = [{ name: 'Colada' }, { name: 'Cuba Libre', lines: ['cola'] }];
+  expect(rankNames(recipes, 'cola')).toEqual(['Cuba Libre', 'Colada']);
+});
+
+test('a half-typed name stays above the drinks of a common ingredient', () => {
+  const saltedRecipes = [...'ABCDEF'].map((name) => ({ name, lines: ['salt'] }));
+  expect(rankNames([...saltedRecipes, { name: 'Salty Dog' }], 'salt')[0]).toBe('Salty Dog');
+});
+
 test('a name that starts with the text ranks above one that has it later', () => {
   const recipes = [{ name: 'Black Manhattan' }, { name: 'Manhattan' }];
   expect(rankNames(recipes, 'man')).toEqual(['Manhattan', 'Black Manhattan']);

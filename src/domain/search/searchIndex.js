@@ -2,12 +2,13 @@ import memoizeOne from 'memoize-one';
 import { groupByKeys } from '../collections.js';
 import { listLineIngredientIds } from '../ingredientIndex.js';
 import { listSelfAndAncestors } from '../ingredientStyles.js';
+import { formatCentury } from '../years.js';
 import { getBookCandidates } from './bookCandidates.js';
 import { foldText } from './foldText.js';
 import { listPhraseVariants } from './synonyms.js';
 
 /**
- * The inverted index, built at the first keystroke. Its unit is the attribute: one value of one
+ * The inverted index, built on first use. Its unit is the attribute: one value of one
  * field, such as the type "Sour", as `{ field, value, phrases, recipes }`, where `phrases` are the
  * folded texts that name the value, its own name first.
  */
@@ -17,6 +18,7 @@ export const getSearchIndex = memoizeOne((index) => {
     attributes,
     vocabulary: buildVocabulary(attributes, splitPhrase),
     spiritWords: new Set(index.spirits.map(foldText)),
+    ingredientNames: new Set(index.ingredients.map(({ name }) => foldText(name))),
     surnames: new Set(index.creators.map(({ sortName }) => foldText(sortName.split(',')[0]))),
   };
 });
@@ -34,11 +36,6 @@ export function findByPrefix(vocabulary, prefix) {
 /** The attributes that have `word` as a whole word. */
 export function findByWord(vocabulary, word) {
   return vocabulary.get(word[0])?.find((item) => item.word === word)?.attributes ?? [];
-}
-
-/** Whether one of `phrases` contains `text` at the start of a word. */
-export function hasWordPrefix(phrases, text) {
-  return phrases.some((phrase) => ` ${phrase}`.includes(` ${text}`));
 }
 
 function listAttributes(index) {
@@ -65,6 +62,7 @@ function listAttributes(index) {
     ...indexField('spirit', ({ spirits }) => spirits),
     ...indexField('type', ({ type }) => [type]),
     ...indexField('year', ({ year }) => [year]),
+    ...indexField('century', ({ year }) => [year && formatCentury(year)]),
     ...indexField('ingredient', listLineIngredientIds, (id) =>
       listSelfAndAncestors(ingredientsById.get(id), ingredientsById).flatMap(listNames),
     ),

@@ -1,4 +1,5 @@
 import memoizeOne from 'memoize-one';
+import { listDistinct } from '../collections.js';
 import { isYearInRange } from '../years.js';
 import { generateCorrections } from './corrections.js';
 import { relaxHalfTypedParts } from './halfTyped.js';
@@ -16,8 +17,8 @@ export const searchRecipes = memoizeOne((index, searchText) =>
  * else with its typos corrected.
  *
  * @returns `recipes` in the order of `candidates`; `scores`, a Map of those recipes to their
- *   relevance, or null when the query restricts nothing; `correctedText`; and the `query`, `terms`
- *   and `exclusions` that gave the result.
+ *   relevance, or null when the query restricts nothing; `correctedText`; `exclusionLabels`; and
+ *   the `query`, `terms` and `exclusions` that gave the result.
  */
 export function runSearch(index, candidates, query) {
   const typedResult = matchAllowingHalfTyped(index, candidates, query);
@@ -26,9 +27,7 @@ export function runSearch(index, candidates, query) {
   for (const words of generateCorrections(index, query.words, typedResult.terms)) {
     const correctedText = formatSearchText({ ...query, words });
     const result = matchAllowingHalfTyped(index, candidates, parseSearchText(correctedText));
-    // "no dairy" must not become a search for the words "no" and "daisy".
-    if (result.recipes.length > 0 && !result.hasUnresolvedNegation)
-      return { ...result, correctedText };
+    if (result.recipes.length > 0) return { ...result, correctedText };
   }
   return typedResult;
 }
@@ -41,13 +40,13 @@ function matchAllowingHalfTyped(index, candidates, query) {
 
 function matchQuery(index, candidates, query) {
   const { words, dateRanges, page } = query;
-  const { terms, exclusions, hasUnresolvedNegation } = resolveWords(index, query);
+  const { terms, exclusions } = resolveWords(index, query);
   const termScores = terms.length > 0 ? scoreRecipes(index, terms, words) : null;
 
   const predicates = [
     ...(termScores ? [(recipe) => termScores.has(recipe)] : []),
     ...(page ? [({ bookEntry }) => bookEntry !== null && isOnPage(bookEntry, page)] : []),
-    ...dateRanges.map((range) => (recipe) => isYearInRange(recipe.year, range)),
+    ...dateRanges.map((range) => (recipe) => matchesDateRange(recipe, range)),
     ...exclusions.map((exclusion) => (recipe) => !exclusion.recipes.has(recipe)),
   ];
   const recipes = predicates.reduce((remaining, matches) => remaining.filter(matches), candidates);
@@ -55,7 +54,15 @@ function matchQuery(index, candidates, query) {
     predicates.length > 0
       ? new Map(recipes.map((recipe) => [recipe, termScores?.get(recipe) ?? 0]))
       : null;
-  return { recipes, scores, correctedText: null, query, terms, exclusions, hasUnresolvedNegation };
+  const exclusionLabels = listDistinct([
+    ...exclusions.flatMap(({ labels }) => labels),
+    ...dateRanges.flatMap(({ exclusionLabel }) => exclusionLabel ?? []),
+  ]);
+  return { recipes, scores, correctedText: null, query, terms, exclusions, exclusionLabels };
+}
+
+function matchesDateRange({ year }, range) {
+  return range.exclusionLabel ? !isYearInRange(year, range) : isYearInRange(year, range);
 }
 
 function isOnPage({ pageNumber }, page) {

@@ -119,7 +119,6 @@ describe('words', () => {
     ['dark and stormy', "Dark 'n' Stormy"],
     ['oldfashioned', 'Old-Fashioned'],
     ['oldf', 'Old-Fashioned'],
-    ['20th century', 'Twentieth Century'],
     ['zombies', 'Zombie'],
     ['fizzes', 'Ramos Gin Fizz'],
     ['the rum one with ginger', "Dark 'n' Stormy"],

@@ -2,6 +2,8 @@ const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven tw
 
 const WORD_PAIRS = [
   ...NUMBER_WORDS.map((word, index) => [word, String(index + 1)]),
+  ['eighteenth', '18th'],
+  ['nineteenth', '19th'],
   ['twentieth', '20th'],
   ['saint', 'st'],
   ['doctor', 'dr'],
@@ -15,6 +17,12 @@ const SYNONYM_BY_WORD = new Map([
 ]);
 
 const SYNONYMS_BY_PHRASE = new Map([['no alcohol', ['non alcoholic', 'alcohol free', 'mocktail']]]);
+
+/** Words for several ingredients. The catalog's categories ("Pantry", "Juices") are too broad. */
+export const INGREDIENT_FAMILIES = new Map([
+  ['citrus', ['grapefruit', 'lemon', 'lime', 'orange', 'yuzu']],
+  ['dairy', ['butter', 'cream', 'milk']],
+]);
 
 /** A folded `phrase` and the other ways to type it: "ward eight" is also "ward 8". */
 export function listPhraseVariants(phrase) {

@@ -1,11 +1,6 @@
-import {
-  findByPrefix,
-  findByWord,
-  getCompoundVocabulary,
-  getSearchIndex,
-  hasWordPrefix,
-} from './searchIndex.js';
+import { findByPrefix, findByWord, getCompoundVocabulary, getSearchIndex } from './searchIndex.js';
 import { listSingulars } from './synonyms.js';
+import { hasWordPrefix } from './wordBoundaries.js';
 
 const NAME_FIELDS = new Set(['name', 'printedName']);
 const INGREDIENT_FIELDS = new Set(['ingredient', 'style']);
@@ -23,6 +18,7 @@ export function resolveTerm(index, typedWord, words) {
     const isWholeWord = item.word === word;
     item.attributes.forEach((attribute) => {
       if (!isAllowed(attribute, isWholeWord)) return;
+      if (attribute.field === 'century' && !isOrdinalTyped(attribute, words)) return;
       const isPartialStyle = attribute.field === 'style' && !isFullyTyped(attribute, words);
       const target = isPartialStyle ? partialStyleMatches : matches;
       if (isWholeWord || !target.has(attribute)) target.set(attribute, isWholeWord);
@@ -43,14 +39,20 @@ function createMatchRule(index, word, previousWord) {
   if (surnames.has(word)) {
     return ({ field, phrases }, isWholeWord) => {
       // In "ada cole", "cole" continues "Ada Coleman" and is not the surname Cole.
-      if (previousWord && hasWordPrefix(phrases, `${previousWord} ${word}`)) return true;
+      const hasBothWords = (phrase) => hasWordPrefix(phrase, `${previousWord} ${word}`);
+      if (previousWord && phrases.some(hasBothWords)) return true;
       // "ross" must not match the alias "Rosso vermouth", nor "beach" the creator "Beachbum Berry".
       return INGREDIENT_FIELDS.has(field)
-        ? hasWordPrefix(phrases.slice(0, 1), word)
+        ? hasWordPrefix(phrases[0], word)
         : isWholeWord || NAME_FIELDS.has(field);
     };
   }
   return () => true;
+}
+
+/** Neither "19" nor "c" matches "19th century" unless "19th" is among the typed `words`. */
+function isOrdinalTyped({ phrases }, words) {
+  return phrases.some((phrase) => words.includes(phrase.split(' ')[0]));
 }
 
 function isFullyTyped({ phrases }, words) {
