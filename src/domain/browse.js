@@ -1,17 +1,19 @@
 import { groupByKeys, sortByKey } from './collections.js';
+import { createValueGetters } from './filterConditions.js';
 import { toSortKey } from './search/foldText.js';
-import { getDecade } from './years.js';
+
+const { spirits, types, creators, decades } = createValueGetters();
 
 const GROUPINGS = {
-  spirit: { getValues: ({ spirits }) => spirits, sortGroups: sortLargestFirst },
-  type: { getValues: ({ type }) => [type], sortGroups: sortLargestFirst },
+  spirit: { getValues: spirits, sortGroups: sortLargestFirst },
+  type: { getValues: types, sortGroups: sortLargestFirst },
   creator: {
-    getValues: ({ creator }) => (creator === null ? [] : [creator]),
+    getValues: creators,
     sortGroups: (groups) =>
       sortByKey(groups, ({ recipes }) => toSortKey(recipes[0].creatorSortName)),
   },
   decade: {
-    getValues: ({ year }) => (year === null ? [] : [getDecade(year)]),
+    getValues: decades,
     sortGroups: (groups) => sortByKey(groups, ({ value }) => value),
   },
 };

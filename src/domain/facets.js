@@ -9,7 +9,6 @@ import {
 import { FLAG_STATE_LABELS, listAppliedFilters, SOURCE_LABELS } from './filters.js';
 import { queryRecipes } from './recipeQuery.js';
 import { searchRecipes } from './search/searchRecipes.js';
-import { getDecade } from './years.js';
 
 /**
  * Counts, for every chip, the recipes that it would list as its group's only value, with the search
@@ -39,16 +38,13 @@ export function countFacets(index, { searchText = '', filters } = {}, userState)
 
   return {
     recipeCount: listedRecipes.length,
-    canMakeCount: toggles.canMakeOnly,
     spirits: countGroup('spirits', index.spirits),
     types: countGroup('types', index.types),
     creators: countGroup('creators', creatorNames),
     sources: countGroup('sources', Object.keys(SOURCE_LABELS)),
     bookStatuses: countGroup('bookStatuses', BOOK_STATUSES),
     flagStates: countGroup('flagStates', Object.keys(FLAG_STATE_LABELS)),
-    decades: countValues(index.decades, listIgnoringGroup('yearRange'), ({ year }) =>
-      year === null ? [] : [getDecade(year)],
-    ),
+    decades: countValues(index.decades, listIgnoringGroup('yearRange'), valueGetters.decades),
     toggles,
   };
 }

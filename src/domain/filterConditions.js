@@ -1,16 +1,17 @@
 import { getAvailability } from './availability.js';
 import { normalizeFilters } from './filters.js';
 import { findRecipesContaining } from './ingredientContents.js';
-import { isYearInRange } from './years.js';
+import { getDecade, isYearInRange } from './years.js';
 
 const NO_IDS = new Set();
 
-/** For each multi-select group, a function that returns a recipe's values in that group. */
+/** For each group that is browsed, filtered or counted, a function from a recipe to its values. */
 export function createValueGetters({ flaggedRecipeIds = NO_IDS } = {}) {
   return {
     spirits: (recipe) => recipe.spirits,
     types: (recipe) => [recipe.type],
     creators: (recipe) => (recipe.creator === null ? [] : [recipe.creator]),
+    decades: (recipe) => (recipe.year === null ? [] : [getDecade(recipe.year)]),
     sources: (recipe) => [recipe.source],
     bookStatuses: (recipe) => [recipe.bookStatus],
     flagStates: (recipe) => [flaggedRecipeIds.has(recipe.id) ? 'flagged' : 'unflagged'],
@@ -38,7 +39,8 @@ export function listFilterConditions(index, partialFilters, userState) {
   const addCondition = (group, matches) => conditions.push({ group, matches });
 
   for (const [group, getValues] of Object.entries(createValueGetters(userState))) {
-    if (filters[group].length === 0) continue;
+    // `filters` has no `decades`: it selects years by `yearRange`.
+    if (!filters[group]?.length) continue;
     const isSelected = (value) => filters[group].includes(value);
     addCondition(group, (recipe) => getValues(recipe).some(isSelected));
   }
