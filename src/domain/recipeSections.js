@@ -4,7 +4,6 @@ const TITLE_FORMATTERS = {
   name: ({ sortKey }) => /^\p{L}/u.exec(sortKey)?.[0].toUpperCase() ?? '#',
   date: ({ year }) => (year === null ? 'Undated' : formatDecade(getDecade(year))),
   creator: ({ creator }) => creator ?? 'Creator unknown',
-  page: ({ bookEntry }) => (bookEntry ? `Page ${bookEntry.pageNumber}` : 'Not in the book'),
   relevance: () => null,
 };
 

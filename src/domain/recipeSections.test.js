@@ -7,7 +7,6 @@ const { recipesById } = buildIndex({
     { name: 'Éclair' },
     { name: '1794' },
   ],
-  bookEntries: [{ recipeId: 'zombie', pageNumber: 64 }],
 });
 
 test.each([
@@ -18,8 +17,6 @@ test.each([
   ['eclair', 'date', 'Undated'],
   ['zombie', 'creator', 'Donn Beach'],
   ['eclair', 'creator', 'Creator unknown'],
-  ['zombie', 'page', 'Page 64'],
-  ['eclair', 'page', 'Not in the book'],
   ['zombie', 'relevance', null],
 ])('%s sorted by %s is under %j', (recipeId, sortKey, expected) => {
   expect(getSectionTitle(recipesById.get(recipeId), sortKey)).toBe(expected);
