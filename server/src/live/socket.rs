@@ -18,7 +18,7 @@ const CHANGED_MESSAGE: &str = r#"{"type":"changed"}"#;
 /// Shorter than the 60 s after which common proxies close an idle connection.
 const PING_INTERVAL: Duration = Duration::from_secs(30);
 const SEND_TIMEOUT: Duration = Duration::from_secs(10);
-/// Clients send only control frames. The default read buffer would cost 128 KiB a socket.
+/// Clients send only control frames. The default read buffer would cost 128 KiB per socket.
 const MAX_INCOMING_BYTES: usize = 1024;
 
 pub fn build_routes() -> OpenApiRouter<SharedState> {

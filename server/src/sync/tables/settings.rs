@@ -7,7 +7,7 @@ use uuid::Uuid;
 use super::{Keyed, PushedRow, StoredRow, collect_column, select_last_write};
 use crate::timestamp::Timestamp;
 
-/// The preferences that sync, one row a user. A pushed `lastSyncAt` is ignored.
+/// The preferences that sync, one row per user. A pushed `lastSyncAt` is ignored.
 #[derive(PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 #[garde(allow_unvalidated)]

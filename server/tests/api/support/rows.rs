@@ -75,7 +75,7 @@ pub fn build_settings(fields: Value) -> Value {
     build_row(json!({ "unit": "cl", "photoMode": "onDemand" }), fields)
 }
 
-/// Builds a push with one row a table, each in the form that a pull returns.
+/// Builds a push with one row per table, each in the form that a pull returns.
 pub fn build_row_per_table(fields: Value) -> Value {
     let mark = build_mark(json!({
         "favorite": true, "favoriteUpdatedAt": format_time("08:01"),
