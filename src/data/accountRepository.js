@@ -33,9 +33,13 @@ export async function prepareRowsForMerge(connection) {
   );
 }
 
-/** Deletes the device's rows without leaving tombstones; returns the row count. */
+/**
+ * Deletes the device's rows without leaving tombstones; returns the row count. With `keepSettings`,
+ * the settings row stays and becomes clean, so that the first pull replaces it with the account's.
+ */
 export async function deleteLocalRows(connection, { keepSettings }) {
   await clearRatingTaps(connection);
+  await connection.runAsync('UPDATE settings SET dirty = 0', []);
   const tables = USER_TABLE_NAMES.filter((table) => !keepSettings || table !== 'settings');
   return runOnTables(connection, (table) => `DELETE FROM ${table}`, { tables });
 }

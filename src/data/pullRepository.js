@@ -1,6 +1,13 @@
 import { USER_TABLE_NAMES } from '../domain/userTables.js';
 import { runOnTables, savePulledRows } from './rowRepository.js';
-import { updateSyncState } from './syncStateRepository.js';
+import { readSyncState, updateSyncState } from './syncStateRepository.js';
+
+/** Marks the device's settings for upload if the first pull has none; returns the row count. */
+async function queueSettingsForNewAccount(connection, response) {
+  const { pullCursor } = await readSyncState(connection);
+  if (pullCursor !== null || response.settings.length > 0) return 0;
+  return (await connection.runAsync('UPDATE settings SET dirty = 1 WHERE dirty = 0', [])).changes;
+}
 
 /** Stores a pull response and its cursor; returns the number of changed rows. */
 export async function storePull(connection, response) {
@@ -11,6 +18,7 @@ export async function storePull(connection, response) {
   for (const table of USER_TABLE_NAMES) {
     changedRowCount += await savePulledRows(connection, table, response[table]);
   }
+  changedRowCount += await queueSettingsForNewAccount(connection, response);
   await updateSyncState(connection, { pullCursor: response.nextSince });
   return changedRowCount;
 }

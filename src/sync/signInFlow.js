@@ -67,7 +67,7 @@ export function createSignInFlow({ services, api, database, records, syncClient,
     if (ownerUserId === userId) {
       await completeSignIn(login, null);
     } else if (localRecordCount === 0) {
-      // Leftover tombstones and unticked rows must not overwrite the account's records unasked.
+      // Tombstones and unticked rows must not overwrite the account's records without consent.
       const keepSettings = ownerUserId === null;
       await completeSignIn(login, (connection) => deleteLocalRows(connection, { keepSettings }));
     } else {
