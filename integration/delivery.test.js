@@ -61,7 +61,13 @@ test('a sync makes no row dirty', async (context) => {
   await a.settings.setUnit('ml');
   await syncDevices(a, b, a, b);
   assert.deepEqual([a.listPushedRows().length, b.listPushedRows().length], [1, 0]);
-  assert.ok(b.account.lastSyncAt > 0);
+});
+
+test('a sync records its time', async (context) => {
+  const [device] = await startSignedInDevices(context, backend, [{}]);
+  const startTime = Date.now();
+  await syncDevices(device);
+  assert.ok(device.account.lastSyncAt >= startTime);
 });
 
 for (const [name, isMatch] of [
@@ -84,13 +90,33 @@ for (const [name, isMatch] of [
   });
 }
 
-test('a push whose response is lost doubles nothing, and its taps can be undone', async (context) => {
+/** Likes a recipe twice, then syncs. The server stores the rows, but its response is lost. */
+async function pushLikesWithoutResponse(device) {
+  await device.user.addRating('negroni', 'like');
+  await device.user.addRating('negroni', 'like');
+  device.proxy.interceptOnce(isRowPush, dropResponse);
+  await device.account.syncNow();
+}
+
+test('the rows of a push whose response is lost stay pending', async (context) => {
+  const [device] = await startSignedInDevices(context, backend, [{}]);
+  await pushLikesWithoutResponse(device);
+  assert.deepEqual([device.account.syncStatus, device.account.pendingCount], ['failed', 3]);
+});
+
+test('repeating a push whose response is lost duplicates nothing', async (context) => {
   const [a, b] = await startSignedInDevices(context, backend);
-  await a.user.addRating('negroni', 'like');
-  await a.user.addRating('negroni', 'like');
-  a.proxy.interceptOnce(isRowPush, dropResponse);
-  await a.account.syncNow();
-  assert.deepEqual([a.account.syncStatus, a.account.pendingCount], ['failed', 3]);
+  await pushLikesWithoutResponse(a);
+
+  await syncDevices(a, b);
+
+  assert.equal(b.user.marks.get('negroni').likes, 2);
+  assert.equal((await b.user.readJournalEntries()).length, 2);
+});
+
+test('a like in a push whose response is lost can be undone', async (context) => {
+  const [a, b] = await startSignedInDevices(context, backend);
+  await pushLikesWithoutResponse(a);
 
   await a.user.undoRating('negroni', 'like');
   await syncDevices(a, b);
@@ -115,23 +141,48 @@ test('a note pasted with NUL and half an emoji is cleaned, and syncs', async (co
   assert.deepEqual(await readNotes(b), ['🍸'.repeat(4000)]);
 });
 
-test('a rejected row is kept and named, and is sent again only once edited', async (context) => {
-  const [a, b] = await startSignedInDevices(context, backend);
-  const id = await saveNote(a, 'Year zero', { occurredAt: Date.parse('0000-06-01T00:00:00Z') });
-  await saveNote(a, 'Valid');
+/** The server rejects a time before the year 1. */
+const saveInvalidNote = (device) =>
+  saveNote(device, 'Year zero', { occurredAt: Date.parse('0000-06-01T00:00:00Z') });
 
-  await syncDevices(a, a, b);
-  assert.deepEqual(
-    a.account.rejectedRows.map(({ label }) => label),
-    ['Journal entry for Negroni'],
-  );
-  assert.equal(a.listPushedRows().length, 2);
+test('a rejected row stays on its device while the others sync', async (context) => {
+  const [a, b] = await startSignedInDevices(context, backend);
+  await saveInvalidNote(a);
+  await saveNote(a, 'Valid');
+  await syncDevices(a, b);
   assert.deepEqual([await readNotes(a), await readNotes(b)], [['Valid', 'Year zero'], ['Valid']]);
+});
+
+test('a rejected row is listed without the validation message of the server', async (context) => {
+  const [device] = await startSignedInDevices(context, backend, [{}]);
+  const id = await saveInvalidNote(device);
+  await syncDevices(device);
+  assert.deepEqual(device.account.rejectedRows, [
+    {
+      key: `journalEntries/${id}`,
+      label: 'Journal entry for Negroni',
+      message: 'This is saved here but could not be synced. Edit it to try again.',
+    },
+  ]);
+});
+
+test('an unedited rejected row is not sent again', async (context) => {
+  const [device] = await startSignedInDevices(context, backend, [{}]);
+  await saveInvalidNote(device);
+  await syncDevices(device, device);
+  assert.equal(device.listPushedRows().length, 1);
+});
+
+test('a rejected row is sent again once edited', async (context) => {
+  const [a, b] = await startSignedInDevices(context, backend);
+  const id = await saveInvalidNote(a);
+  await syncDevices(a);
 
   await saveNote(a, 'Corrected', { id });
   await syncDevices(a, b);
+
   assert.deepEqual(a.account.rejectedRows, []);
-  assert.deepEqual(await readNotes(b), ['Corrected', 'Valid']);
+  assert.deepEqual(await readNotes(b), ['Corrected']);
 });
 
 for (const [limit, entryCount, note] of [

@@ -85,13 +85,12 @@ export async function acknowledgeBatch(connection, { rowsByTable }, rejectedRows
   }
 }
 
-/** Returns `{ table, row }` for each rejected row; `row.rejectionMessage` is the server's reason. */
+/** Returns `{ table, row }` for each rejected row. */
 export async function readRejectedRows(connection) {
   const rejectedRows = [];
   for (const table of USER_TABLE_NAMES) {
     const rows = await selectRows(connection, table, {
       clauses: 'WHERE dirty = 1 AND rejectionMessage IS NOT NULL',
-      extraColumns: ['rejectionMessage'],
     });
     for (const row of rows) rejectedRows.push({ table, row });
   }

@@ -10,6 +10,7 @@ const OFFLINE_MESSAGE =
   'You are offline. Your changes are saved here and will sync when you reconnect.';
 const STORAGE_FAILED_MESSAGE =
   'Something could not be saved on this device. Check that it has free space, then try again.';
+const ROW_REJECTED_MESSAGE = 'This is saved here but could not be synced. Edit it to try again.';
 
 function getSyncMessage({ phase, error }) {
   if (error) return toUserError(error, STORAGE_FAILED_MESSAGE).message;
@@ -27,7 +28,7 @@ const withUserErrors =
     }
   };
 
-/** Returns the store behind sign-in and Sync status, and the function that starts automatic sync. */
+/** Returns the store for sign-in and Sync status, and the function that starts automatic sync. */
 export async function createAccountStore({
   services,
   api,
@@ -45,7 +46,7 @@ export async function createAccountStore({
     rejectedRows: status.rejectedRows.map(({ table, row }) => ({
       key: `${table}/${getRowKey(table, row)}`,
       label: getRowLabel(catalogStore.getState().index, table, row),
-      message: `The server did not accept it (${row.rejectionMessage}). Edit it to send it again.`,
+      message: ROW_REJECTED_MESSAGE,
     })),
   });
 
