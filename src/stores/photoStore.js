@@ -1,27 +1,30 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createTaskQueue } from '../data/taskQueue.js';
+import { listPhotoKeys } from '../domain/photoKeys.js';
 import { createPhotoCache } from '../sync/photoCache.js';
 import { attemptSave } from './failures.js';
 
-function listPhotoKeys({ recipes, ingredients }) {
-  return [...recipes, ...ingredients].map(({ photoKey }) => photoKey).filter(Boolean);
-}
-
 /**
- * Returns the store behind pictures and "all photos", and the function that starts keeping the
- * disk in step with the catalog. `downloadStatus` is 'idle', 'downloading', 'paused', 'offline',
+ * Returns the store for pictures and "all photos", and the function that starts reconciling the
+ * disk with the catalog. `downloadStatus` is 'idle', 'downloading', 'paused', 'offline',
  * 'waitingForWifi', 'diskFull', 'failed' or 'complete'.
  */
 export function createPhotoStore({
   services,
+  api,
   preferences,
   catalogStore,
   settingsStore,
   noticeStore,
 }) {
-  const { network, appState, photoFiles } = services;
-  const cache = createPhotoCache(services);
+  const { apiUrl, network, appState, photoFiles } = services;
+  const cache = createPhotoCache({
+    api,
+    apiUrl,
+    photoFiles,
+    onDiskFull: () => photoStore.setState({ downloadStatus: 'diskFull' }),
+  });
   const enqueueTask = createTaskQueue();
   let networkState = null;
 
@@ -69,12 +72,12 @@ export function createPhotoStore({
     await attemptSave(noticeStore, () =>
       preferences.updateValues(() => ({ isPhotoDownloadPaused })),
     );
-    await scheduleReconciliation();
+    await retryDownloads();
   }
 
   function retryDownloads() {
     photoStore.setState(({ retryCount }) => ({ retryCount: retryCount + 1 }));
-    scheduleReconciliation();
+    return scheduleReconciliation();
   }
 
   function startPhotoDownloads() {
@@ -103,7 +106,7 @@ export function createPhotoStore({
     storedCount: 0,
     totalCount: 0,
     usedByteCount: 0,
-    // Changes when a picture that was unavailable is worth requesting again.
+    // Changes when a picture that was unavailable should be requested again.
     retryCount: 0,
     loadPhoto: cache.loadPhoto,
     measureStorage,

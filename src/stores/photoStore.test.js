@@ -1,6 +1,9 @@
 import { buildRelease } from '../../testing/buildRelease.js';
 import { createTestServices } from '../../testing/createTestServices.js';
 import { launchStores } from '../../testing/launchStores.js';
+import { createApiClient } from '../api/apiClient.js';
+
+jest.mock('../api/apiClient.js');
 
 const PHOTO_KEYS = Array.from({ length: 20 }, (_, index) => `recipe-drink-${index}-00000000`);
 
@@ -8,6 +11,7 @@ const buildReleaseWith = (photoKeys, release) =>
   buildRelease({ release, recipes: photoKeys.map((photoKey) => ({ id: photoKey, photoKey })) });
 const settleDownloads = () => new Promise((resolve) => setTimeout(resolve));
 
+let api;
 let services;
 let stopBackgroundWork;
 
@@ -29,16 +33,14 @@ async function setNetworkState(state) {
   await settleDownloads();
 }
 
-beforeEach(async () => {
+beforeEach(() => {
+  api = { fetchCatalogMeta: jest.fn().mockResolvedValue({ release: 1 }), getReleaseUrl: jest.fn() };
+  createApiClient.mockReturnValue(api);
   services = createTestServices({
     release: buildReleaseWith(PHOTO_KEYS),
     apiUrl: 'http://127.0.0.1',
+    downloadText: jest.fn(),
   });
-  // With no update check due, nothing is sent to `apiUrl`.
-  await services.keyValueStorage.setItem(
-    'preferences',
-    JSON.stringify({ lastUpdateCheckAt: Date.now() }),
-  );
   jest.spyOn(services.photoFiles, 'downloadPhoto');
 });
 
@@ -69,9 +71,37 @@ describe('on demand', () => {
   test('a picture whose key a release replaced is deleted', async () => {
     const app = await launchApp();
     await Promise.all(PHOTO_KEYS.slice(0, 2).map(app.photos.loadPhoto));
-    await app.catalog.installRelease(buildReleaseWith(PHOTO_KEYS.slice(1), 2));
+    api.fetchCatalogMeta.mockResolvedValue({ release: 2 });
+    services.downloadText.mockResolvedValue(
+      JSON.stringify(buildReleaseWith(PHOTO_KEYS.slice(1), 2)),
+    );
+    await app.catalog.checkForUpdate();
     await settleDownloads();
     expect(await services.photoFiles.listPhotoKeys()).toEqual([PHOTO_KEYS[1]]);
+  });
+});
+
+describe('on demand with a full disk', () => {
+  let app;
+  beforeEach(async () => {
+    app = await launchApp();
+    jest.spyOn(services.photoFiles, 'getFreeByteCount').mockResolvedValue(0);
+    await app.photos.loadPhoto(PHOTO_KEYS[0]);
+  });
+
+  test('a requested picture sets the status to diskFull', () => {
+    expect(app.photos.downloadStatus).toBe('diskFull');
+  });
+
+  test('a retry keeps the status while the disk is full', async () => {
+    await app.photos.setDownloadPaused(false);
+    expect(app.photos.downloadStatus).toBe('diskFull');
+  });
+
+  test('a retry with free space resumes loading on demand', async () => {
+    services.photoFiles.getFreeByteCount.mockRestore();
+    await app.photos.setDownloadPaused(false);
+    expect(app.photos).toMatchObject({ downloadStatus: 'idle', retryCount: 1 });
   });
 });
 
@@ -92,6 +122,23 @@ describe('all photos', () => {
     services.photoFiles.downloadPhoto.mockRejectedValueOnce(new Error('status 404'));
     await chooseAllPhotos(app);
     expect(app.photos).toMatchObject({ downloadStatus: 'failed', storedCount: 19 });
+  });
+
+  test('a batch of missing pictures does not block the others', async () => {
+    const app = await launchApp();
+    for (let count = 0; count < 6; count += 1) {
+      services.photoFiles.downloadPhoto.mockRejectedValueOnce(new Error('status 404'));
+    }
+    await chooseAllPhotos(app);
+    expect(app.photos).toMatchObject({ downloadStatus: 'failed', storedCount: 14 });
+  });
+
+  test('an unreachable server ends the download after one batch', async () => {
+    const app = await launchApp();
+    api.fetchCatalogMeta.mockRejectedValue(new Error('timeout'));
+    services.photoFiles.downloadPhoto.mockRejectedValue(new Error('timeout'));
+    await chooseAllPhotos(app);
+    expect(services.photoFiles.downloadPhoto).toHaveBeenCalledTimes(6);
   });
 
   test('an offline download continues on reconnect', async () => {
