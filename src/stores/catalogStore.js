@@ -13,17 +13,23 @@ const INSTALL_FAILED_MESSAGE =
   'The update could not be saved, so your catalog is unchanged. Check that your device has free space.';
 
 /** Returns the installed release, after replacing it with the bundled one if that is newer. */
-async function loadNewestRelease(database, bundledCatalog) {
+async function loadNewestRelease({ database, preferences, bundledCatalog }) {
   const installedNumber = await database.read(readInstalledReleaseNumber);
   if (installedNumber >= bundledCatalog.meta.release) return database.read(readInstalledRelease);
   const release = await bundledCatalog.loadRelease();
   await database.write((connection) => replaceRelease(connection, release));
+  if (installedNumber === 0) {
+    // The release of a first install is not an update. A failed write must not stop the launch.
+    await preferences
+      .updateValues(() => ({ seenRelease: release.meta.release }))
+      .catch(console.error);
+  }
   return release;
 }
 
 export async function createCatalogStore({ services, api, database, preferences }) {
   const { bundledCatalog, downloadText, getTime, network } = services;
-  const initialRelease = await loadNewestRelease(database, bundledCatalog);
+  const initialRelease = await loadNewestRelease({ database, preferences, bundledCatalog });
   let activeCheck = null;
 
   const setUpdateStatus = (updateStatus, updateMessage = null) =>
@@ -69,7 +75,6 @@ export async function createCatalogStore({ services, api, database, preferences 
     index: buildRecipeIndex(initialRelease),
     updateStatus: 'idle',
     updateMessage: null,
-    installRelease,
     checkForUpdate,
     checkForUpdateIfDue,
   }));

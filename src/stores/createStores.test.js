@@ -1,8 +1,11 @@
 import { buildRelease } from '../../testing/buildRelease.js';
 import { createBundledCatalog, createTestServices } from '../../testing/createTestServices.js';
 import { failWritesTo, launchStores } from '../../testing/launchStores.js';
+import { createApiClient } from '../api/apiClient.js';
 import { readInstalledRelease } from '../data/catalogRepository.js';
 import { createStores } from './createStores.js';
+
+jest.mock('../api/apiClient.js');
 
 const buildNumberedRelease = (release, name) => buildRelease({ release, recipes: [{ name }] });
 const listRecipeNames = (app) => app.catalog.index.recipes.map((recipe) => recipe.name);
@@ -10,6 +13,15 @@ const bundleRelease = (services, release) => ({
   ...services,
   bundledCatalog: createBundledCatalog(release),
 });
+
+/** Launches an app whose next update check downloads `release`. */
+function launchWithPublishedRelease(release) {
+  createApiClient.mockReturnValueOnce({
+    fetchCatalogMeta: async () => release.meta,
+    getReleaseUrl: jest.fn(),
+  });
+  return launchStores(createTestServices({ downloadText: async () => JSON.stringify(release) }));
+}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -100,41 +112,53 @@ describe('catalog', () => {
     expect(listRecipeNames(updated)).toEqual(['Gimlet']);
   });
 
+  test('a first install records its bundled release as seen', async () => {
+    const services = createTestServices({ release: buildNumberedRelease(2, 'Gimlet') });
+    expect((await launchStores(services)).settings.seenRelease).toBe(2);
+  });
+
+  test('an app update does not record its bundled release as seen', async () => {
+    const { services } = await launchStores();
+    const updated = await launchStores(bundleRelease(services, buildNumberedRelease(2, 'Gimlet')));
+    expect(updated.settings.seenRelease).toBe(1);
+  });
+
   test('a bundled release never replaces a newer downloaded one', async () => {
-    const app = await launchStores();
-    await app.catalog.installRelease(buildNumberedRelease(3, 'Sazerac'));
+    const app = await launchWithPublishedRelease(buildNumberedRelease(3, 'Sazerac'));
+    await app.catalog.checkForUpdate();
 
     const services = bundleRelease(app.services, buildNumberedRelease(2, 'Gimlet'));
 
     expect(listRecipeNames(await launchStores(services))).toEqual(['Sazerac']);
   });
 
-  test('a swap that fails at its last statement leaves the old catalog whole', async () => {
-    const app = await launchStores();
+  test('a swap that fails at its last statement leaves the old catalog intact', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const app = await launchWithPublishedRelease(buildNumberedRelease(2, 'Gimlet'));
     const expected = listRecipeNames(app);
     await failWritesTo(app.services, 'catalogMeta');
 
-    await expect(app.catalog.installRelease(buildNumberedRelease(2, 'Gimlet'))).rejects.toThrow(
-      'disk is full',
-    );
+    await app.catalog.checkForUpdate();
 
+    expect(app.catalog.updateMessage).toMatch(/could not be saved/);
     expect(listRecipeNames(app)).toEqual(expected);
     expect(listRecipeNames(await launchStores(app.services))).toEqual(expected);
   });
 
   test('records of a retired recipe are kept and found by its name', async () => {
-    const app = await launchStores();
-    await app.user.addRecipeToList(await app.user.createList('Patio'), 'negroni');
-    await app.user.addRating('negroni', 'like');
-
-    await app.catalog.installRelease(
+    const app = await launchWithPublishedRelease(
       buildRelease({
         release: 2,
         recipes: [{ name: 'Gimlet' }],
         retiredRecipes: [{ name: 'Negroni' }],
       }),
     );
+    await app.user.addRecipeToList(await app.user.createList('Patio'), 'negroni');
+    await app.user.addRating('negroni', 'like');
 
+    await app.catalog.checkForUpdate();
+
+    expect(listRecipeNames(app)).toEqual(['Gimlet']);
     expect(app.user.lists[0].recipeIds).toEqual(['negroni']);
     expect(await app.user.readJournalEntries({ searchText: 'negroni' })).toHaveLength(1);
   });
