@@ -29,18 +29,29 @@ async function assertFailedUpdate(device, messagePattern) {
   assert.deepEqual(device.catalog.index.recipes, expectedRecipes);
 }
 
-test('a published release arrives at launch, and a list keeps its retired recipe', async (context) => {
+test('loading the stores sends no update check', async (context) => {
+  assert.equal(countChecks(await startDevice(context, backend)), 0);
+});
+
+test('background work installs a published release', async (context) => {
   const device = await startDevice(context, backend);
-  await device.user.addRecipeToList(await device.user.createList('Patio'), 'negroni');
-  assert.equal(countChecks(device), 0);
 
   device.startBackgroundWork();
   await waitUntil(() => device.catalog.updateStatus === 'updated');
   await device.restartApp();
 
-  const { recipes, retiredRecipesById } = device.catalog.index;
-  assert.equal(recipes.length, release.meta.recipeCount);
-  assert.equal(retiredRecipesById.get(device.user.lists[0].recipeIds[0]).name, 'Negroni');
+  assert.equal(device.catalog.index.recipes.length, release.meta.recipeCount);
+});
+
+test('a list keeps a recipe that an update retires', async (context) => {
+  const device = await startDevice(context, backend);
+  await device.user.addRecipeToList(await device.user.createList('Patio'), 'negroni');
+
+  await device.catalog.checkForUpdate();
+  await device.restartApp();
+
+  const [recipeId] = device.user.lists[0].recipeIds;
+  assert.equal(device.catalog.index.retiredRecipesById.get(recipeId).name, 'Negroni');
 });
 
 test('the automatic check runs at most once in 24 hours, across restarts', async (context) => {
@@ -59,11 +70,17 @@ test('the automatic check runs at most once in 24 hours, across restarts', async
   assert.equal(countChecks(device), 2);
 });
 
-test('"Check for update" ignores the 24 hours, and a double tap checks once', async (context) => {
+test('"Check for update" ignores the 24 hours', async (context) => {
   const device = await startDevice(context, backend);
   await device.catalog.checkForUpdateIfDue();
-  await Promise.all([device.catalog.checkForUpdate(), device.catalog.checkForUpdate()]);
+  await device.catalog.checkForUpdate();
   assert.deepEqual([countChecks(device), device.catalog.updateStatus], [2, 'current']);
+});
+
+test('a double tap on "Check for update" checks once', async (context) => {
+  const device = await startDevice(context, backend);
+  await Promise.all([device.catalog.checkForUpdate(), device.catalog.checkForUpdate()]);
+  assert.equal(countChecks(device), 1);
 });
 
 for (const [name, text, messagePattern] of [
@@ -76,13 +93,13 @@ for (const [name, text, messagePattern] of [
   ],
   ['has a newer schema', JSON.stringify({ ...release, schemaVersion: 2 }), /Update the app/],
 ]) {
-  test(`a release that ${name} leaves the old catalog whole`, async (context) => {
+  test(`a release that ${name} leaves the old catalog intact`, async (context) => {
     await backend.catalog.publishRelease(release, text);
     await assertFailedUpdate(await startDevice(context, backend), messagePattern);
   });
 }
 
-test('an interrupted download leaves the old catalog whole, and a retry succeeds', async (context) => {
+test('an interrupted download leaves the old catalog intact, and a retry succeeds', async (context) => {
   const device = await startDevice(context, backend);
   device.proxy.interceptOnce(
     ({ url }) => url === '/catalog/release/2',
