@@ -66,8 +66,10 @@ export async function startRustBackend({ release = false, env } = {}) {
     return instance;
   }
 
+  const { url, pid } = await startInstance();
   return {
-    url: (await startInstance()).url,
+    url,
+    pid,
     databaseUrl,
     catalog,
     runQuery,

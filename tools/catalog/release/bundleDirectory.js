@@ -2,10 +2,10 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
+import { listPhotoKeys } from '../../../src/domain/photoKeys.js';
 import { hasFileText, listFileNames, writeFileAtomically } from '../files.js';
 import { encodeThumbnail } from '../images.js';
 import { mapWithProgress } from '../progress.js';
-import { listPhotoKeys } from './content.js';
 import { readReleaseFile, serializeMeta, serializeRelease } from './releaseFile.js';
 
 function getThumbnailName(photoKey) {

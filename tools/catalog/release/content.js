@@ -35,7 +35,3 @@ export function joinRecipeLines({ recipes, recipeLines }) {
 export function listChangedFields(previousRow, row) {
   return Object.keys(row).filter((field) => !isDeepStrictEqual(previousRow[field], row[field]));
 }
-
-export function listPhotoKeys({ recipes, ingredients }) {
-  return [...recipes, ...ingredients].map(({ photoKey }) => photoKey).filter(Boolean);
-}

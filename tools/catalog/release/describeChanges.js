@@ -1,8 +1,9 @@
 import { formatBookChange } from '../../../src/domain/bookChangeText.js';
 import { BOOK_STATUS_LABELS, compareWithBook } from '../../../src/domain/bookComparison.js';
 import { formatCount } from '../../../src/domain/formatCount.js';
+import { listPhotoKeys } from '../../../src/domain/photoKeys.js';
 import { indexRows } from '../rows.js';
-import { joinRecipeLines, listChangedFields, listPhotoKeys } from './content.js';
+import { joinRecipeLines, listChangedFields } from './content.js';
 
 const FIELD_LABELS = { photoKey: 'photo', bookStatus: 'book status', isHouseMade: 'house recipe' };
 

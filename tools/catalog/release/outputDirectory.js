@@ -2,11 +2,11 @@
 import { existsSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { listPhotoKeys } from '../../../src/domain/photoKeys.js';
 import { CatalogError } from '../CatalogError.js';
 import { hasFileText, listFileNames, writeFileAtomically } from '../files.js';
 import { encodePhoto } from '../images.js';
 import { mapWithProgress } from '../progress.js';
-import { listPhotoKeys } from './content.js';
 import { readReleaseFile, serializeMeta, serializeRelease } from './releaseFile.js';
 
 function getReleasePath(outputDirectory, releaseNumber) {

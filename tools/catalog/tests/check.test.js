@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
 
-import { REPOSITORY_DIRECTORY, Workspace } from './workspace.js';
+import { ROOT_DIRECTORY } from '../../../dev/commands.js';
+import { Workspace } from './workspace.js';
 
 test('check summarizes a valid catalog', (context) => {
   assert.equal(
@@ -28,15 +29,7 @@ test('check names a directory that does not exist', (context) => {
 });
 
 test('npm run resolves a relative path against the directory where it was typed', (context) => {
-  const npmArguments = [
-    '--prefix',
-    REPOSITORY_DIRECTORY,
-    'run',
-    'catalog',
-    '--',
-    'check',
-    'source',
-  ];
+  const npmArguments = ['--prefix', ROOT_DIRECTORY, 'run', 'catalog', '--', 'check', 'source'];
   const stdout = execFileSync('npm', npmArguments, {
     cwd: new Workspace(context).directory,
     encoding: 'utf8',

@@ -72,14 +72,21 @@ test('an already published photo is not written again', async (context) => {
   assert.equal(statSync(getPublishedPhotoPath(workspace)).mtimeMs, mtimeMs);
 });
 
-test('missing photos are one warning for each kind, and system files are ignored', async (context) => {
+test('missing photos are one warning for each kind', async (context) => {
   const workspace = new Workspace(context);
   await workspace.writePhoto('recipes/daiquiri.jpg');
-  workspace.writeFile('source/photos/recipes/.DS_Store', '');
   const { warnings } = await workspace.readSource();
   assert.equal(warnings.length, 2);
   assert.match(warnings[0], /No photo for 9 ingredients: white-rum, .* and 1 more\.$/);
   assert.match(warnings[1], /No photo for 3 recipes: gimlet, pina-sour, pink-gin\.$/);
+});
+
+test('a system file among the photos is ignored', async (context) => {
+  const workspace = new Workspace(context);
+  await workspace.writePhoto('recipes/daiquiri.jpg');
+  const expectedWarnings = (await workspace.readSource()).warnings;
+  workspace.writeFile('source/photos/recipes/.DS_Store', '');
+  assert.deepEqual((await workspace.readSource()).warnings, expectedWarnings);
 });
 
 test('a misnamed photo is a warning that suggests the id', async (context) => {

@@ -195,20 +195,35 @@ test('rollback republishes the previous content under a new number', (context) =
   );
 });
 
-test('rollback restores retired recipes and, once confirmed, retires those added since', (context) => {
+test('rollback restores a retired recipe', (context) => {
+  const workspace = createPublishedWorkspace(context);
+  workspace.deleteRecipe('pina-sour');
+  workspace.publishRelease('--confirm-retire');
+  const release = workspace.rollBackRelease('1');
+  assert.deepEqual(release.retiredRecipes, []);
+  assert.deepEqual(getReleaseNumbers(release, 'pina-sour'), { addedRelease: 3, updatedRelease: 3 });
+});
+
+/** Publishes release 1 without the Pink Gin and release 2 with it. */
+function createWorkspaceWithAddedRecipe(context) {
   const workspace = new Workspace(context);
   const restoreRecipe = workspace.deleteRecipe('pink-gin');
   workspace.publishRelease();
   restoreRecipe();
-  workspace.deleteRecipe('pina-sour');
-  workspace.publishRelease('--confirm-retire');
+  workspace.publishRelease();
+  return workspace;
+}
+
+test('a rollback that retires a recipe needs --confirm-retire', (context) => {
   assert.match(
-    workspace.expectFailure('rollback', '1', ...OUTPUT_ARGUMENTS),
+    createWorkspaceWithAddedRecipe(context).expectFailure('rollback', '1', ...OUTPUT_ARGUMENTS),
     /Pink Gin.*--confirm-retire/,
   );
-  const release = workspace.rollBackRelease('1', '--confirm-retire');
+});
+
+test('a confirmed rollback retires the recipes added since', (context) => {
+  const release = createWorkspaceWithAddedRecipe(context).rollBackRelease('1', '--confirm-retire');
   assert.deepEqual(release.retiredRecipes, [{ id: 'pink-gin', name: 'Pink Gin' }]);
-  assert.deepEqual(getReleaseNumbers(release, 'pina-sour'), { addedRelease: 3, updatedRelease: 3 });
 });
 
 test('rollback to an unknown number lists the published ones', (context) => {

@@ -15,11 +15,11 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
+import { ROOT_DIRECTORY } from '../../../dev/commands.js';
 import { CatalogError } from '../CatalogError.js';
 import { readCatalog } from '../source/readCatalog.js';
 
-export const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
-const CLI_PATH = path.join(REPOSITORY_DIRECTORY, 'tools/catalog/cli.js');
+const CLI_PATH = path.join(ROOT_DIRECTORY, 'tools/catalog/cli.js');
 
 export const OUTPUT_ARGUMENTS = ['--output-directory', 'output'];
 

@@ -1,21 +1,7 @@
 // A part is `{ sceneText?, detailText?, textures?, points? }`. `points` outline it for the camera;
 // `detailText` holds objects too small to cast a shadow on the floor.
-import { addVectors, createRange, toRadians } from '../studio/math.js';
+import { addVectors, createRange, rotatePoint } from '../studio/math.js';
 import { formatNumber, formatVector } from '../studio/pov.js';
-
-/** Rotates like POV-Ray's `rotate`: about x, then y, then z, in degrees. */
-export function rotatePoint(point, rotation) {
-  const result = [...point];
-  rotation.forEach((degrees, axis) => {
-    const [first, second] = [(axis + 1) % 3, (axis + 2) % 3];
-    const [sine, cosine] = [Math.sin(toRadians(degrees)), Math.cos(toRadians(degrees))];
-    [result[first], result[second]] = [
-      result[first] * cosine - result[second] * sine,
-      result[first] * sine + result[second] * cosine,
-    ];
-  });
-  return result;
-}
 
 /** The point at `azimuth` degrees around the y axis: 0 is right and 90 faces the camera. */
 export function getPolarPoint(radius, height, azimuth) {

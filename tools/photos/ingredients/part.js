@@ -1,8 +1,7 @@
 // A part is `{ text, points, textures }`: one POV-Ray object, sample points of its outline and the
 // textures it uses. The points follow every transformation, so a part can be rested and framed.
-import { rotatePoint } from '../drinks/part.js';
 import { hashContent } from '../studio/hash.js';
-import { addVectors, subtractVectors } from '../studio/math.js';
+import { addVectors, rotatePoint, subtractVectors } from '../studio/math.js';
 import { formatVector } from '../studio/pov.js';
 
 const AXES = [0, 1, 2];

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import sharp from 'sharp';
-import { writeFileAtomically } from './files.js';
+import { writeFileAtomically } from '../../catalog/files.js';
 
 const CAPTION_HEIGHT = 20;
 const CAPTION_FONT_SIZE = 13;

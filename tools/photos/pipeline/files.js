@@ -1,5 +1,4 @@
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { readFile } from 'node:fs/promises';
 
 /** Returns the file's bytes, or null when it does not exist. */
 export async function readOptionalFile(filePath) {
@@ -9,12 +8,4 @@ export async function readOptionalFile(filePath) {
     if (error.code === 'ENOENT') return null;
     throw error;
   }
-}
-
-/** Writes through a rename, so an interrupted run never leaves a partial file at `filePath`. */
-export async function writeFileAtomically(filePath, content) {
-  const temporaryPath = `${filePath}.${process.pid}.tmp`;
-  await mkdir(path.dirname(filePath), { recursive: true });
-  await writeFile(temporaryPath, content);
-  await rename(temporaryPath, filePath);
 }

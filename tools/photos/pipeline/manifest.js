@@ -1,4 +1,5 @@
-import { readOptionalFile, writeFileAtomically } from './files.js';
+import { writeFileAtomically } from '../../catalog/files.js';
+import { readOptionalFile } from './files.js';
 
 async function readEntries(manifestPath) {
   const content = await readOptionalFile(manifestPath);

@@ -1,9 +1,10 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import pMap from 'p-map';
+import { writeFileAtomically } from '../../catalog/files.js';
 import { hashContent } from '../studio/hash.js';
 import { composeScene } from '../studio/scene.js';
-import { readOptionalFile, writeFileAtomically } from './files.js';
+import { readOptionalFile } from './files.js';
 import { openManifest } from './manifest.js';
 
 /** Ignores whitespace, so that reformatting the source does not invalidate pictures. */

@@ -9,7 +9,7 @@ import { createPixelTexture, formatImageMap } from './texture.js';
 export const FLOOR_FILE_NAME = 'floor.png';
 export const BACKDROP_SIZE = 3.4;
 const HALF_SIZE = BACKDROP_SIZE / 2;
-/** The surfaces stop short of their textures' edges, where interpolation wraps around. */
+/** The surfaces end before their textures' edges, where interpolation wraps around. */
 const EDGE = HALF_SIZE - 0.05;
 const WALL_TEXTURE_BOTTOM = -0.1;
 const WALL_TEXTURE_SIZE = 128;

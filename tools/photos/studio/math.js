@@ -37,6 +37,20 @@ export function normalizeVector(vector) {
   return length === 0 ? [0, 1, 0] : scaleVector(vector, 1 / length);
 }
 
+/** Rotates like POV-Ray's `rotate`: about x, then y, then z, in degrees. */
+export function rotatePoint(point, rotation) {
+  const result = [...point];
+  rotation.forEach((degrees, axis) => {
+    const [first, second] = [(axis + 1) % 3, (axis + 2) % 3];
+    const [sine, cosine] = [Math.sin(toRadians(degrees)), Math.cos(toRadians(degrees))];
+    [result[first], result[second]] = [
+      result[first] * cosine - result[second] * sine,
+      result[first] * sine + result[second] * cosine,
+    ];
+  });
+  return result;
+}
+
 export function createRange(count) {
   return Array.from({ length: count }, (_, index) => index);
 }

@@ -109,7 +109,7 @@ test('a run that stops while saving a picture renders it again next time', async
   await runPipeline();
   const overrides = { size: 240, renderScene: async () => Buffer.from('second render') };
   // A directory at the temporary path makes the write fail after the manifest has changed.
-  const temporaryPath = `${picturePath}.${process.pid}.tmp`;
+  const temporaryPath = path.join(pictureDirectory, `.ball.jpg.${process.pid}.tmp`);
   await mkdir(temporaryPath);
   assert.deepEqual(await runPipeline(overrides), ['failed']);
   await rm(temporaryPath, { recursive: true });
