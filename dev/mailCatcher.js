@@ -7,9 +7,9 @@ const CODE_TIMEOUT_MS = 15_000;
 
 /**
  * Starts an SMTP server on loopback that collects sign-in codes instead of delivering them.
- * @param {{ port?: number, onCode?: (mail: { email: string, code: string }) => void }} [options]
+ * @param {{ onCode?: (mail: { email: string, code: string }) => void }} [options]
  */
-export async function startMailCatcher({ port = 0, onCode } = {}) {
+export async function startMailCatcher({ onCode } = {}) {
   const unreadCodes = new Map();
   const arrivals = new EventEmitter().setMaxListeners(0);
 
@@ -31,7 +31,7 @@ export async function startMailCatcher({ port = 0, onCode } = {}) {
   });
   // Without a listener, one reset client connection would end the process.
   smtpServer.on('error', (error) => console.error(`Mail catcher: ${error.message}`));
-  const listener = smtpServer.listen(port, '127.0.0.1');
+  const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
   return {

@@ -5,7 +5,7 @@ import { runCargo } from './rustServer.js';
 // Each test opens up to 15 connections, and PostgreSQL allows 100 by default.
 const TEST_THREAD_COUNT = process.env.RUST_TEST_THREADS ?? '4';
 
-// sqlx::test creates one database a test, and keeps its list of them in this one.
+// sqlx::test creates one database per test, and keeps its list of them in this one.
 const { databaseUrl, drop } = await createTemporaryDatabase();
 try {
   await runCargo(['test', '--locked', ...process.argv.slice(2)], {

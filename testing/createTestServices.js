@@ -4,7 +4,7 @@ import { buildRelease } from './buildRelease.js';
 import { createPhotoFiles } from './createPhotoFiles.js';
 import { openTestDatabase } from './openTestDatabase.js';
 
-export const TEST_RECIPES = [
+const TEST_RECIPES = [
   { name: 'Daiquiri', lines: ['rum', 'lime-juice', 'simple-syrup'] },
   { name: 'Negroni', baseSpirit: 'Gin', lines: ['gin', 'campari', 'sweet-vermouth'] },
   { name: 'Vieux Carré', baseSpirit: 'Whiskey', lines: ['rye', 'cognac', 'sweet-vermouth'] },

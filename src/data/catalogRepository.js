@@ -34,7 +34,7 @@ export async function readInstalledRelease(connection) {
   };
 }
 
-/** Must run inside a transaction, so that a failure leaves the previous release whole. */
+/** Must run inside a transaction, so that a failure leaves the previous release intact. */
 export async function replaceRelease(connection, release) {
   await connection.runAsync('DELETE FROM catalogRows', []);
   for (const tableName of CATALOG_TABLE_NAMES) {

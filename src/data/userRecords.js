@@ -90,7 +90,6 @@ export function createUserRecords({ database, createId, getTime }) {
 
     subscribe(listener) {
       listeners.add(listener);
-      return () => listeners.delete(listener);
     },
   };
 }

@@ -14,10 +14,6 @@ const NEWER_VERSION_MESSAGE =
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
 
-export class BackupError extends UserError {
-  name = 'BackupError';
-}
-
 /** Tombstones are included so that deletions carry over, but without the deleted notes' text. */
 export function formatBackup(rowsByTable, exportTime) {
   const journalEntries = rowsByTable.journalEntries.map((entry) =>
@@ -34,13 +30,13 @@ export function formatBackup(rowsByTable, exportTime) {
 /** Refuses a file, such as a video picked by mistake, before it is read into memory. */
 export function checkBackupSize(byteCount) {
   if (byteCount > MAX_BACKUP_MEGABYTES * 1e6) {
-    throw new BackupError(
+    throw new UserError(
       `This file is too large to be a backup (over ${MAX_BACKUP_MEGABYTES} MB). Nothing was changed.`,
     );
   }
 }
 
-/** Returns the backup's rows by table, or throws a BackupError if any part is invalid. */
+/** Returns the backup's rows by table, or throws a UserError if any part is invalid. */
 export function parseBackup(text) {
   try {
     // Removes a byte order mark, which some editors add and JSON.parse rejects.
@@ -49,7 +45,7 @@ export function parseBackup(text) {
       return rowsByTableSchema.parse(backup);
     }
   } catch (cause) {
-    throw new BackupError(UNREADABLE_MESSAGE, { cause });
+    throw new UserError(UNREADABLE_MESSAGE, { cause });
   }
-  throw new BackupError(NEWER_VERSION_MESSAGE);
+  throw new UserError(NEWER_VERSION_MESSAGE);
 }

@@ -8,7 +8,7 @@ const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 const PAIR_OR_INVALID_CODE_UNIT = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
 
 /** Counts Unicode code points, which is how the server and PostgreSQL measure text. */
-export function countCharacters(text) {
+function countCharacters(text) {
   return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
 }
 

@@ -1,4 +1,4 @@
-// Data that an earlier release stored must open whole. The fixtures are frozen: add one for each
+// Data that an earlier release stored must load intact. The fixtures are frozen: add one for each
 // new schema or backup version, and never regenerate an existing one.
 import { readFileSync } from 'node:fs';
 

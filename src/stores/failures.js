@@ -4,10 +4,10 @@ const SAVE_FAILED_MESSAGE =
   'That change could not be saved. Check that your device has free space, then try again.';
 
 /** Returns a UserError as it is; logs any other error and wraps it with `fallbackMessage`. */
-export function toUserError(error, fallbackMessage, ErrorClass = UserError) {
+export function toUserError(error, fallbackMessage) {
   if (error instanceof UserError) return error;
   console.error(error);
-  return new ErrorClass(fallbackMessage, { cause: error });
+  return new UserError(fallbackMessage, { cause: error });
 }
 
 /**

@@ -10,7 +10,7 @@ const reuseIfEqual = (previous, next) => (shallow(previous, next) ? previous : n
 
 /**
  * An in-memory copy of the committed personal rows, except the journal, from which the user
- * store's state is derived. Optimistic updates are laid over it until their writes settle, so a
+ * store's state is derived. Optimistic updates override it until their writes settle, so a
  * failed write needs no rollback.
  */
 export function createRecordCache() {
@@ -83,7 +83,7 @@ export function createRecordCache() {
       }
     },
 
-    /** Lays `fields`, which include the row's key, over a row. Returns a function that removes them. */
+    /** Overrides a row with `fields`, which include its key. Returns a function that removes them. */
     addOptimisticUpdate(table, fields) {
       const update = { table, fields };
       optimisticUpdates.add(update);

@@ -1,6 +1,6 @@
 import { createTestServices } from '../../testing/createTestServices.js';
 import { failWritesTo, launchStores } from '../../testing/launchStores.js';
-import { BackupError } from '../domain/backup.js';
+import { UserError } from '../domain/userError.js';
 
 let time = Date.UTC(2026, 6, 17);
 const launchDevice = () => launchStores(createTestServices({ getTime: () => (time += 1000) }));
@@ -95,7 +95,7 @@ test.each([
 
   const result = target.user.importBackup(damage(backup));
 
-  await expect(result).rejects.toThrow(BackupError);
+  await expect(result).rejects.toThrow(UserError);
   await expect(result).rejects.toThrow(message);
   expect(await readRecords(await launchStores(target.services))).toEqual(expected);
 });

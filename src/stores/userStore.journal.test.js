@@ -30,7 +30,7 @@ test('tomorrow is refused', async () => {
   expect(await readNotes()).toEqual([]);
 });
 
-test('a note of 4,000 emoji saves whole', async () => {
+test('a note of 4,000 emoji is saved without truncation', async () => {
   await saveEntry({ note: '🥃'.repeat(4000) });
   expect(await readNotes()).toEqual(['🥃'.repeat(4000)]);
 });
@@ -73,15 +73,18 @@ test('changing the recipe of an entry changes which recipe is tried', async () =
   expect(app.user.userState.triedRecipeIds).toEqual(new Set(['daiquiri']));
 });
 
-test('journalVersion changes when a note changes, and not when a save changes nothing', async () => {
+test('journalVersion changes when a note changes', async () => {
   const id = await saveEntry();
   const { journalVersion } = app.user;
-
-  await saveEntry({ id });
-  expect(app.user.journalVersion).toBe(journalVersion);
-
   await saveEntry({ id, note: 'Drier next time' });
   expect(app.user.journalVersion).not.toBe(journalVersion);
+});
+
+test('a save that changes nothing keeps journalVersion', async () => {
+  const id = await saveEntry();
+  const { journalVersion } = app.user;
+  await saveEntry({ id });
+  expect(app.user.journalVersion).toBe(journalVersion);
 });
 
 test.each([

@@ -6,7 +6,7 @@ import { saveJournalEntry, setJournalEntryDeleted } from '../data/edits/journalE
 import * as listEdits from '../data/edits/listEdits.js';
 import * as markEdits from '../data/edits/markEdits.js';
 import { queryJournalEntries } from '../data/journalRepository.js';
-import { BackupError, formatBackup, parseBackup } from '../domain/backup.js';
+import { formatBackup, parseBackup } from '../domain/backup.js';
 import { createJournalFormSchema } from '../domain/journal.js';
 import { buildJournalSearchTerms } from '../domain/journalSearch.js';
 import { parseUserInput } from '../domain/userError.js';
@@ -104,7 +104,7 @@ export function createUserStore({
         );
         return { changedRowCount };
       } catch (error) {
-        throw toUserError(error, IMPORT_FAILED_MESSAGE, BackupError);
+        throw toUserError(error, IMPORT_FAILED_MESSAGE);
       }
     },
   }));

@@ -28,10 +28,14 @@ test('a double submit creates one list', async () => {
   expect(listNames()).toEqual(['Patio']);
 });
 
-test('a rename may change the case of a name but not take that of another list', async () => {
-  const id = await app.user.createList('patio');
+test('a rename may change the case of a name', async () => {
+  await app.user.renameList(await app.user.createList('patio'), 'Patio');
+  expect(listNames()).toEqual(['Patio']);
+});
+
+test('a rename to the name of another list is refused', async () => {
+  const id = await app.user.createList('Patio');
   await app.user.createList('Summer');
-  expect(await app.user.renameList(id, 'Patio')).toBe(true);
   expect(await app.user.renameList(id, 'SUMMER')).toBe(false);
   expect(listNames()).toEqual(['Patio', 'Summer']);
 });
@@ -44,7 +48,7 @@ test('the name of a deleted list is free, and the new list starts empty', async 
   expect(app.user.lists).toMatchObject([{ displayName: 'Patio', recipeIds: [] }]);
 });
 
-test('a name of 60 emoji saves whole', async () => {
+test('a name of 60 emoji is saved without truncation', async () => {
   await app.user.createList('🍹'.repeat(60));
   app = await launchStores(app.services);
   expect(listNames()).toEqual(['🍹'.repeat(60)]);

@@ -15,16 +15,16 @@ describe('ticks', () => {
   });
 
   test('a tick replaces the stocked set once and no other value', async () => {
-    const before = app.user;
+    const initialState = app.user;
     const pendingSave = app.user.setIngredientStocked('gin', true);
     const optimisticState = app.user.userState;
     await pendingSave;
 
     expect(app.user.userState).toBe(optimisticState);
-    expect(app.user.userState.favoriteRecipeIds).toBe(before.userState.favoriteRecipeIds);
-    expect(app.user.marks).toBe(before.marks);
-    expect(app.user.lists).toBe(before.lists);
-    expect(app.user.journalVersion).toBe(before.journalVersion);
+    expect(app.user.userState.favoriteRecipeIds).toBe(initialState.userState.favoriteRecipeIds);
+    expect(app.user.marks).toBe(initialState.marks);
+    expect(app.user.lists).toBe(initialState.lists);
+    expect(app.user.journalVersion).toBe(initialState.journalVersion);
   });
 
   test('a double tap on favorite ends off and does not flicker', async () => {
@@ -39,17 +39,29 @@ describe('ticks', () => {
     expect(shownValues).toEqual([true, false]);
   });
 
-  test('a failed write takes the tick back, says so, and does not block the next', async () => {
-    jest.spyOn(console, 'error').mockImplementation();
-    await app.user.setIngredientStocked('rum', true);
-    const restoreWrites = await failWritesTo(app.services, 'inventoryItems');
+  describe('with a failing write', () => {
+    let restoreWrites;
+    beforeEach(async () => {
+      jest.spyOn(console, 'error').mockImplementation();
+      await app.user.setIngredientStocked('rum', true);
+      restoreWrites = await failWritesTo(app.services, 'inventoryItems');
+    });
 
-    expect(await app.user.setIngredientStocked('gin', true)).toBe(false);
-    expect(app.user.userState.stockedIngredientIds).toEqual(new Set(['rum']));
-    expect(app.noticeText).toMatch(/could not be saved/);
+    test('the tick is reverted', async () => {
+      await app.user.setIngredientStocked('gin', true);
+      expect(app.user.userState.stockedIngredientIds).toEqual(new Set(['rum']));
+    });
 
-    await restoreWrites();
-    expect(await app.user.setIngredientStocked('gin', true)).toBe(true);
+    test('the failure is reported', async () => {
+      expect(await app.user.setIngredientStocked('gin', true)).toBe(false);
+      expect(app.noticeText).toMatch(/could not be saved/);
+    });
+
+    test('the next write is not blocked', async () => {
+      await app.user.setIngredientStocked('gin', true);
+      await restoreWrites();
+      expect(await app.user.setIngredientStocked('gin', true)).toBe(true);
+    });
   });
 });
 
@@ -64,7 +76,7 @@ describe('comments', () => {
     expect((await launchStores(app.services)).user.marks.get('negroni').comment).toBe(text);
   });
 
-  test('2,000 emoji save whole', async () => {
+  test('2,000 emoji are saved without truncation', async () => {
     await app.user.saveComment('negroni', '🍸'.repeat(2000));
     const restarted = await launchStores(app.services);
     expect(restarted.user.marks.get('negroni').comment).toBe('🍸'.repeat(2000));
@@ -131,11 +143,23 @@ describe('ratings', () => {
     expect(await readEntryIds()).toEqual([first.id]);
   });
 
-  test('undoing a like leaves dislikes alone and stops at 0', async () => {
+  test('undoing a like keeps a later dislike', async () => {
+    await tapLike();
     await app.user.addRating('negroni', 'dislike');
+
     await app.user.undoRating('negroni', 'like');
+
     expect(app.user.marks.get('negroni')).toMatchObject({ likes: 0, dislikes: 1 });
-    expect(await readEntryIds()).toHaveLength(1);
+    expect(await app.user.readJournalEntries()).toMatchObject([{ rating: 'dislike' }]);
+  });
+
+  test('undo stops at 0 likes', async () => {
+    await tapLike();
+    await app.user.undoRating('negroni', 'like');
+
+    expect(await app.user.undoRating('negroni', 'like')).toBe(true);
+
+    expect(getLikeCount()).toBe(0);
   });
 
   test.each([

@@ -10,7 +10,7 @@ const RELEASE_ERROR_MESSAGES = {
   newerSchema: 'The new catalog needs a newer version of Second Pour. Update the app to get it.',
 };
 
-/** A check also falls due when the device's clock has been set back by a day or more. */
+/** A check is also due when the device's clock has been set back by a day or more. */
 export function isUpdateCheckDue(lastCheckAt, now) {
   return lastCheckAt === null || Math.abs(now - lastCheckAt) >= millisecondsInDay;
 }

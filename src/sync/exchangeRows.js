@@ -14,21 +14,21 @@ import { throwIfAborted } from './throwIfAborted.js';
  * so a response that outlives its login changes nothing.
  */
 export async function exchangeRows({ api, database, records, getTime, token, signal }) {
-  const unlessAborted = (task) => (connection) => {
+  const addAbortCheck = (task) => (connection) => {
     throwIfAborted(signal);
     return task(connection);
   };
 
   /**
-   * The server would clamp a future time anew on each retry, letting a repeated push beat a later
-   * edit. The device's clock may have changed since the last sync, so an empty push gets the time.
+   * The server would clamp a future time again on each retry, so a repeated push could overwrite a
+   * later edit. An empty push gets the time, because the device's clock may have changed.
    */
   async function lowerFutureTimes() {
     const { serverTime, offsetBounds } = await measureServerOffset(getTime, () =>
       api.pushRows({}, { token, signal }),
     );
     await database.write(
-      unlessAborted(async (connection) => {
+      addAbortCheck(async (connection) => {
         await storeServerOffset(connection, offsetBounds);
         // The extra millisecond keeps an edit later than the stored version that it replaces.
         await lowerEditTimes(connection, serverTime + 1);
@@ -41,10 +41,10 @@ export async function exchangeRows({ api, database, records, getTime, token, sig
     await lowerFutureTimes();
     let batch;
     do {
-      batch = await database.write(unlessAborted(prepareBatch));
+      batch = await database.write(addAbortCheck(prepareBatch));
       const { rejectedRows } = await api.pushRows(batch.rowsByTable, { token, signal });
       await database.write(
-        unlessAborted((connection) => acknowledgeBatch(connection, batch, rejectedRows)),
+        addAbortCheck((connection) => acknowledgeBatch(connection, batch, rejectedRows)),
       );
     } while (batch.hasMore);
   }
@@ -55,7 +55,7 @@ export async function exchangeRows({ api, database, records, getTime, token, sig
       api.pullRows(pullCursor, { token, signal }),
     );
     await records.writeInBulk(
-      unlessAborted(async (connection) => {
+      addAbortCheck(async (connection) => {
         await storeServerOffset(connection, response.offsetBounds);
         return storePull(connection, response);
       }),
@@ -71,6 +71,6 @@ export async function exchangeRows({ api, database, records, getTime, token, sig
   }
   await pullChangedRows();
   await database.write(
-    unlessAborted((connection) => updateSyncState(connection, { lastSyncAt: getTime() })),
+    addAbortCheck((connection) => updateSyncState(connection, { lastSyncAt: getTime() })),
   );
 }

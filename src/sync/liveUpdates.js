@@ -4,7 +4,7 @@ const TOKEN_REVOKED_CLOSE_CODE = 1008;
 
 /**
  * Keeps a WebSocket open and calls `onChange` whenever a sync may find something new. Returns a
- * function that disconnects for good.
+ * function that closes the socket and stops reconnecting.
  *
  * @param {() => Promise<WebSocket>} openSocket
  */

@@ -24,20 +24,24 @@ beforeEach(async () => {
 });
 afterEach(() => jest.useRealTimers().restoreAllMocks());
 
-test('reconnects once a failure, with a delay that doubles up to 20 seconds', async () => {
+test('reconnects once per failure, with a delay that doubles up to 20 seconds', async () => {
   for (let count = 0; count < 7; count += 1) await failLatestSocket();
   expect(sockets.map(({ createdAt }) => createdAt)).toEqual([0, 1, 3, 7, 15, 31, 51, 71]);
 });
 
-test('an opened socket asks for a sync and resets the delay', async () => {
+test('an opened socket requests a sync', () => {
+  sockets[0].onopen();
+  expect(onChange).toHaveBeenCalledTimes(1);
+});
+
+test('an opened socket resets the reconnect delay', async () => {
   await failLatestSocket();
   sockets.at(-1).onopen();
   await failLatestSocket();
-  expect(onChange).toHaveBeenCalledTimes(1);
   expect(sockets.map(({ createdAt }) => createdAt)).toEqual([0, 1, 2]);
 });
 
-test('disconnecting closes the socket for good', async () => {
+test('disconnecting closes the socket without reconnecting', async () => {
   disconnect();
   await failLatestSocket();
   expect(sockets).toHaveLength(1);

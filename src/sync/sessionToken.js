@@ -16,7 +16,7 @@ export async function renewTokenIfDue({ api, database, tokenStore, getTime, toke
   await database.write((connection) => updateSyncState(connection, { tokenIssuedAt: getTime() }));
 }
 
-/** Does not wait and cannot fail: an unrevoked token is gone from the device, and it expires. */
+/** Does not wait and cannot fail: an unrevoked token is deleted from the device, and it expires. */
 export function revokeTokenInBackground(api, token) {
   Promise.allSettled([api.revokeToken({ token })]);
 }

@@ -16,8 +16,8 @@ export function startSyncTriggers({ services, api, scheduler }) {
     if (!scheduler.hasDebouncedSync()) scheduler.requestSync();
   }
 
-  /** Replaces the socket even if it looks open: one can die silently when the network changes. */
-  function applyConditions() {
+  /** Replaces the socket even if it looks open: a network change can drop it without an event. */
+  function restartSocketAndSync() {
     disconnectLiveUpdates?.();
     disconnectLiveUpdates =
       isActive && isConnected ? connectLiveUpdates(openSocket, handleLiveUpdate) : null;
@@ -27,16 +27,16 @@ export function startSyncTriggers({ services, api, scheduler }) {
 
   const unsubscribeNetwork = network.subscribe((state) => {
     isConnected = state.isConnected;
-    // A request on a lost connection would hold up the next sync until it timed out.
+    // A request on a lost connection would block the next sync until it timed out.
     if (!isConnected) scheduler.abortSync();
-    applyConditions();
+    restartSocketAndSync();
   });
   const unsubscribeAppState = appState.subscribe((isNowActive) => {
     isActive = isNowActive;
-    applyConditions();
+    restartSocketAndSync();
   });
   scheduler.setRetriesEnabled(true);
-  applyConditions();
+  restartSocketAndSync();
 
   return function stopSyncTriggers() {
     unsubscribeNetwork();
