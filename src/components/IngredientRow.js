@@ -1,19 +1,14 @@
 import { memo } from 'react';
 
-import { formatCount } from '../domain/formatCount.js';
+import { summarizeUses } from '../domain/ingredientUses.js';
 import { usePane, useSelectedId } from '../hooks/usePane.js';
-import { useIsStocked } from '../hooks/useStores.js';
+import { useCatalogIndex, useIsStocked } from '../hooks/useStores.js';
 import { Thumbnail } from './Photo.js';
 import { Row } from './Row.js';
 import { StockCheckbox } from './StockCheckbox.js';
 
-function describeUse({ recipes, houseUses }) {
-  if (recipes.length > 0) return `Used in ${formatCount(recipes.length, 'drink')}`;
-  if (houseUses.length > 0) return `Used in ${formatCount(houseUses.length, 'house recipe')}`;
-  return 'No drink requires it';
-}
-
 export const IngredientRow = memo(function IngredientRow({ ingredient, details, onToggle }) {
+  const index = useCatalogIndex();
   const { openScreen } = usePane();
   const selectedId = useSelectedId();
   const isStocked = useIsStocked(ingredient.id);
@@ -23,7 +18,9 @@ export const IngredientRow = memo(function IngredientRow({ ingredient, details, 
       picture={<Thumbnail subject={ingredient} />}
       title={ingredient.name}
       details={
-        details ?? [`${ingredient.isHouseMade ? 'House-made · ' : ''}${describeUse(ingredient)}`]
+        details ?? [
+          `${ingredient.isHouseMade ? 'House-made · ' : ''}${summarizeUses(index, ingredient)}`,
+        ]
       }
       controls={<StockCheckbox ingredient={ingredient} onToggle={onToggle} />}
       isTinted={isStocked}

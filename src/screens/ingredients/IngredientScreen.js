@@ -15,6 +15,7 @@ import { StockCheckbox } from '../../components/StockCheckbox.js';
 import { Text } from '../../components/Text.js';
 import { UnitControl } from '../../components/UnitControl.js';
 import { formatCount } from '../../domain/formatCount.js';
+import { listGarnishedRecipes, listStyleRecipes } from '../../domain/ingredientUses.js';
 import { usePane } from '../../hooks/usePane.js';
 import { useCatalogIndex, useIsStocked } from '../../hooks/useStores.js';
 import { createStyles } from '../../theme/createStyles.js';
@@ -48,7 +49,8 @@ export function IngredientScreen({ id }) {
 function IngredientProfile({ ingredient }) {
   const styles = useStyles();
   const isStocked = useIsStocked(ingredient.id);
-  const parent = useCatalogIndex().ingredientsById.get(ingredient.parentId);
+  const index = useCatalogIndex();
+  const parent = index.ingredientsById.get(ingredient.parentId);
   const { category, definition, reference, aliases, houseRecipe, recipes } = ingredient;
   return (
     <>
@@ -84,6 +86,16 @@ function IngredientProfile({ ingredient }) {
       <RelatedRows
         title={`Used in ${formatCount(recipes.length, 'drink')}`}
         items={recipes}
+        renderItem={renderRecipe}
+      />
+      <RelatedRows
+        title="Drinks that call for a style"
+        items={listStyleRecipes(ingredient)}
+        renderItem={renderRecipe}
+      />
+      <RelatedRows
+        title="As a garnish"
+        items={listGarnishedRecipes(index, ingredient)}
         renderItem={renderRecipe}
       />
       <RelatedRows

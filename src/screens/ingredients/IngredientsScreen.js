@@ -74,7 +74,7 @@ function IngredientList({ view, searchText, updateListState }) {
   // The stock can hold ids that this catalog lacks.
   const stockedCount = [...stockedIds].filter((id) => index.ingredientsById.has(id)).length;
 
-  const isShelfEmpty = view === 'stocked' && stockedCount === 0;
+  const isInventoryEmpty = view === 'stocked' && stockedCount === 0;
   return (
     <>
       <ListToolbar summary={formatCount(ingredients.length, 'ingredient')}>
@@ -89,10 +89,10 @@ function IngredientList({ view, searchText, updateListState }) {
         renderItem={renderIngredient}
         emptyState={
           <EmptyState
-            icon={isShelfEmpty ? 'bottle-wine-outline' : 'magnify'}
-            title={isShelfEmpty ? 'Nothing in stock yet' : 'No ingredients match'}
+            icon={isInventoryEmpty ? 'bottle-wine-outline' : 'magnify'}
+            title={isInventoryEmpty ? 'Nothing in stock yet' : 'No ingredients match'}
             message={
-              isShelfEmpty
+              isInventoryEmpty
                 ? 'Tick what you have, and see which drinks you can make.'
                 : 'Check the spelling, or try a more general name.'
             }

@@ -1,0 +1,58 @@
+import memoizeOne from 'memoize-one';
+
+import { groupByKeys, listDistinct, sortByKey } from './collections.js';
+import { formatCount } from './formatCount.js';
+import { toSortKey } from './search/foldText.js';
+import { hasWholeWords } from './search/wordBoundaries.js';
+
+const GARNISH_SEPARATOR = /,| and | or /;
+
+/** Each part of a garnish names one ingredient, the longest that fits: candied ginger, not ginger. */
+const getRecipesByGarnishIngredient = memoizeOne(({ recipes, ingredients }) => {
+  const longestFirst = sortByKey(ingredients, ({ sortKey }) => sortKey.length, 'desc');
+  const recipesByPart = groupByKeys(
+    recipes,
+    ({ garnish }) => garnish?.split(GARNISH_SEPARATOR).map(toSortKey) ?? [],
+  );
+  const recipesByIngredient = new Map();
+  for (const [part, partRecipes] of recipesByPart) {
+    const ingredient = longestFirst.find(({ sortKey }) => hasWholeWords(part, sortKey));
+    recipesByIngredient.set(ingredient, [
+      ...(recipesByIngredient.get(ingredient) ?? []),
+      ...partRecipes,
+    ]);
+  }
+  return recipesByIngredient;
+});
+
+const sortDistinctRecipes = (recipes) => sortByKey(listDistinct(recipes), ({ sortKey }) => sortKey);
+
+/** The recipes whose garnish names `ingredient`, by name. */
+export function listGarnishedRecipes(index, ingredient) {
+  return sortDistinctRecipes(getRecipesByGarnishIngredient(index).get(ingredient) ?? []);
+}
+
+/** The recipes that call for a style of `ingredient` at any depth, and not for `ingredient` itself. */
+export function listStyleRecipes(ingredient) {
+  const recipes = ingredient.styles.flatMap((style) => [
+    ...style.recipes,
+    ...listStyleRecipes(style),
+  ]);
+  const ownRecipes = new Set(ingredient.recipes);
+  return sortDistinctRecipes(recipes.filter((recipe) => !ownRecipes.has(recipe)));
+}
+
+/** The detail line of an ingredient's row, such as "Used in 1 drink · Garnishes 84 drinks". */
+export function summarizeUses(index, ingredient) {
+  const { recipes, houseUses } = ingredient;
+  const styleCount = listStyleRecipes(ingredient).length;
+  const garnishCount = listGarnishedRecipes(index, ingredient).length;
+  const parts = [
+    recipes.length > 0 && `Used in ${formatCount(recipes.length, 'drink')}`,
+    styleCount > 0 && `Styles in ${formatCount(styleCount, 'drink')}`,
+    garnishCount > 0 && `Garnishes ${formatCount(garnishCount, 'drink')}`,
+  ].filter(Boolean);
+  if (parts.length > 0) return parts.join(' · ');
+  if (houseUses.length > 0) return `Used in ${formatCount(houseUses.length, 'house recipe')}`;
+  return 'No drink requires it';
+}
