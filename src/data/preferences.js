@@ -10,7 +10,9 @@ const preferencesSchema = z.object({
   unit: z.enum(UNITS).catch('oz'),
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   recentRecipeIds: z.array(z.string()).catch([]),
-  seenRelease: z.int().catch(0),
+  // The last two releases whose changes the Book tab showed.
+  seenRelease: z.int().nullable().catch(null),
+  previousSeenRelease: z.int().nullable().catch(null),
   isPhotoModeChosenHere: z.boolean().catch(false),
   isPhotoDownloadPaused: z.boolean().catch(false),
   lastUpdateCheckAt: z.number().nullable().catch(null),

@@ -1,10 +1,15 @@
-/** The recipes that the installed release added and changed, by name. The first release has none. */
-export function listReleaseChanges({ meta: { release }, recipes }) {
-  if (release === 1) return { added: [], changed: [] };
+const FIRST_RELEASE = 1;
+
+/**
+ * The recipes added and changed after `previousRelease`, by name. When that is null, the changes of
+ * the installed release alone; the first release has none.
+ */
+export function listReleaseChanges({ meta, recipes }, previousRelease = null) {
+  const sinceRelease = previousRelease ?? Math.max(meta.release - 1, FIRST_RELEASE);
+  const isAdded = ({ addedRelease }) => addedRelease > sinceRelease;
   return {
-    added: recipes.filter(({ addedRelease }) => addedRelease === release),
-    changed: recipes.filter(
-      ({ addedRelease, updatedRelease }) => updatedRelease === release && addedRelease !== release,
-    ),
+    sinceRelease,
+    added: recipes.filter(isAdded),
+    changed: recipes.filter((recipe) => recipe.updatedRelease > sinceRelease && !isAdded(recipe)),
   };
 }

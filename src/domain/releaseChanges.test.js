@@ -6,7 +6,7 @@ test('the first release has no changes', () => {
   expect(listReleaseChanges(index)).toEqual({ added: [], changed: [] });
 });
 
-test('only the additions and changes of the installed release are listed', () => {
+describe('in release 3', () => {
   const index = buildIndex({
     release: 3,
     recipes: [
@@ -16,8 +16,18 @@ test('only the additions and changes of the installed release are listed', () =>
       { name: 'Changed earlier', updatedRelease: 2 },
     ],
   });
-  expect(listReleaseChanges(index)).toMatchObject({
-    added: [{ name: 'Added now' }],
-    changed: [{ name: 'Changed now' }],
+
+  test('a fresh install lists the changes of that release only', () => {
+    expect(listReleaseChanges(index)).toMatchObject({
+      added: [{ name: 'Added now' }],
+      changed: [{ name: 'Changed now' }],
+    });
+  });
+
+  test('an update from release 1 also lists the changes of the skipped release', () => {
+    expect(listReleaseChanges(index, 1)).toMatchObject({
+      added: [{ name: 'Added earlier' }, { name: 'Added now' }],
+      changed: [{ name: 'Changed earlier' }, { name: 'Changed now' }],
+    });
   });
 });

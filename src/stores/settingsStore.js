@@ -15,7 +15,7 @@ export function createSettingsStore({ records, snapshot, preferences, noticeStor
   });
 
   function deriveState() {
-    const { appearance, recentRecipeIds, seenRelease, isPhotoModeChosenHere } =
+    const { appearance, recentRecipeIds, seenRelease, previousSeenRelease, isPhotoModeChosenHere } =
       preferences.getValues();
     const { unit, photoMode } = getSyncedValues();
     return {
@@ -25,6 +25,7 @@ export function createSettingsStore({ records, snapshot, preferences, noticeStor
       appearance,
       recentRecipeIds,
       seenRelease,
+      previousSeenRelease,
     };
   }
 
@@ -47,7 +48,10 @@ export function createSettingsStore({ records, snapshot, preferences, noticeStor
       (await savePreferences(() => ({ isPhotoModeChosenHere: photoMode === 'all' }))) &&
       saveSyncedValues({ photoMode }),
     setAppearance: (appearance) => savePreferences(() => ({ appearance })),
-    markReleaseSeen: (seenRelease) => savePreferences(() => ({ seenRelease })),
+    markReleaseSeen: (release) =>
+      savePreferences(({ seenRelease }) =>
+        release === seenRelease ? {} : { seenRelease: release, previousSeenRelease: seenRelease },
+      ),
     recordRecipeView: (recipeId) =>
       savePreferences(({ recentRecipeIds }) => ({
         recentRecipeIds: [...new Set([recipeId, ...recentRecipeIds])].slice(

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { createBundledCatalog } from '../../../testing/createTestServices.js';
+import { launchStores } from '../../../testing/launchStores.js';
 import {
   createScreenServices,
   enterSearch,
@@ -18,9 +20,6 @@ async function openBook(options) {
   await openTab('Book');
   return services;
 }
-
-const createServicesWith = (overrides) =>
-  createScreenServices({ release: buildScreenRelease(overrides) });
 
 test('going to a page shows what changed on it and why', async () => {
   await openBook();
@@ -108,23 +107,35 @@ test('Overview shows a revised favorite', async () => {
   expect(listRowTitles('book-entry')).toEqual(['Daiquiri']);
 });
 
+test('filters apply to the revised favorites on Overview', async () => {
+  await openBook({ prepare: (user) => user.toggleFavorite('daiquiri') });
+  await pressButton('Filters');
+  await toggleCheckbox('Gin, 2');
+  await pressButton('Apply');
+  expect(listRowTitles('book-entry')).toEqual([]);
+});
+
 test.each(['Overview', 'By page', 'Revised'])(
   '%s says so when the catalog has no book',
   async (view) => {
-    await openBook({ services: createServicesWith({ bookEntries: [] }) });
+    const release = buildScreenRelease({ bookEntries: [] });
+    await openBook({ services: createScreenServices({ release }) });
     await openView(view);
     expect(screen.getByText('No printed book yet')).toBeOnTheScreen();
   },
 );
 
-describe('after an update', () => {
+describe('after an update that skips a release', () => {
   beforeEach(async () => {
     const recipes = [...SCREEN_CATALOG.recipes, { name: 'Paper Plane', addedRelease: 2 }];
-    await renderApp({ services: createServicesWith({ recipes, release: 2 }) });
+    const bundledCatalog = createBundledCatalog(buildScreenRelease({ recipes, release: 3 }));
+    const services = createScreenServices();
+    await launchStores(services);
+    await renderApp({ services: { ...services, bundledCatalog } });
     await openTab('Book, updated');
   });
 
-  test('Overview lists what the release added', () => {
+  test('Overview lists what was added', () => {
     expect(screen.getByTestId('recipe-row')).toHaveTextContent(/Paper Plane.*Added/);
   });
 

@@ -9,8 +9,8 @@ import { Text } from '../../components/Text.js';
 import { isPageSearch } from '../../domain/bookPages.js';
 import { formatDate } from '../../domain/dateText.js';
 import { formatCount } from '../../domain/formatCount.js';
-import { queryRecipes } from '../../domain/recipeQuery.js';
 import { useListState } from '../../hooks/useListState.js';
+import { useRecipeQuery } from '../../hooks/useRecipeQuery.js';
 import { useReleaseChanges } from '../../hooks/useReleaseChanges.js';
 import { useCatalogIndex, useSettingsStore, useUserStore } from '../../hooks/useStores.js';
 import { BookEntryCard } from './BookEntryCard.js';
@@ -38,7 +38,7 @@ export function OverviewView({ scope }) {
 }
 
 function SavedRevisions() {
-  const { recipes } = queryRecipes(useCatalogIndex(), BOOK_SCOPES.revised);
+  const { recipes } = useRecipeQuery(BOOK_SCOPES.revised);
   const favoriteIds = useUserStore((state) => state.userState.favoriteRecipeIds);
   const lists = useUserStore((state) => state.lists);
   const savedIds = useMemo(
@@ -68,7 +68,8 @@ function SavedRevisions() {
 
 function LatestRelease() {
   const { meta } = useCatalogIndex();
-  const { added, changed, hasChanges, isUnseen } = useReleaseChanges();
+  const { added, changed, sinceRelease, hasChanges, isUnseen } = useReleaseChanges();
+  const { recipes } = useRecipeQuery(BOOK_SCOPES.overview);
   const markReleaseSeen = useSettingsStore((state) => state.markReleaseSeen);
   const isFocused = useIsFocused();
 
@@ -77,7 +78,7 @@ function LatestRelease() {
   }, [isFocused, isUnseen, markReleaseSeen, meta.release]);
 
   const summary = hasChanges
-    ? `${added.length} added, ${changed.length} changed`
+    ? `${added.length} added, ${changed.length} changed since release ${sinceRelease}`
     : formatCount(meta.recipeCount, 'recipe');
   return (
     <>
@@ -87,7 +88,7 @@ function LatestRelease() {
         </Text>
       </Section>
       <ExpandableList
-        items={[...added, ...changed]}
+        items={[...added, ...changed].filter((recipe) => recipes.includes(recipe))}
         renderItem={(recipe) => (
           <RecipeRow recipe={recipe} note={added.includes(recipe) ? 'Added' : 'Changed'} />
         )}
