@@ -40,6 +40,19 @@ export default defineConfig([
     },
   },
   {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+          message: 'React Native renders a string only inside <Text>.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/{domain,data,api,sync,stores}/**'],
     rules: {
       'no-restricted-imports': [

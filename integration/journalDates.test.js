@@ -2,8 +2,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { endOfDay, format, startOfDay } from 'date-fns';
+import { endOfDay, startOfDay } from 'date-fns';
 
+import { formatDay } from '../src/domain/dateText.js';
+import { replaceLocalDay } from '../src/domain/journal.js';
 import { createTestServices } from '../testing/createTestServices.js';
 import { launchStores } from '../testing/launchStores.js';
 import { saveNote } from './support/devices.js';
@@ -15,24 +17,24 @@ for (const [timeZone, now] of [
   ['Etc/GMT-13', '2026-07-20T23:55:00+13:00'],
 ]) {
   describe(`at ${now}`, () => {
-    /** Saves both ends of the day, as a date picker can return either; returns the stored days. */
+    /** Picks both ends of the day, as a date picker can return either; returns the feed's days. */
     async function saveJulyDay(dayOfMonth) {
       process.env.TZ = timeZone;
       const app = await launchStores(createTestServices({ getTime: () => Date.parse(now) }));
       const date = new Date(2026, 6, dayOfMonth);
-      for (const time of [startOfDay(date), endOfDay(date)]) {
-        await saveNote(app, '', { occurredAt: time.getTime() });
+      for (const pickedDate of [startOfDay(date), endOfDay(date)]) {
+        await saveNote(app, '', { occurredAt: replaceLocalDay(Date.parse(now), pickedDate) });
       }
       const entries = await app.user.readJournalEntries();
-      return entries.map((entry) => format(entry.occurredAt, 'd MMMM'));
+      return entries.map((entry) => formatDay(entry.occurredAt, Date.parse(now)));
     }
 
     test('17 July stays 17 July', async () => {
-      assert.deepEqual(await saveJulyDay(17), ['17 July', '17 July']);
+      assert.deepEqual(await saveJulyDay(17), Array(2).fill('Friday 17 July 2026'));
     });
 
     test('today is accepted', async () => {
-      assert.deepEqual(await saveJulyDay(20), ['20 July', '20 July']);
+      assert.deepEqual(await saveJulyDay(20), ['Today', 'Today']);
     });
 
     test('tomorrow is refused', async () => {

@@ -1,6 +1,6 @@
 import { buildRelease } from './buildRelease.js';
 
-const pour = (ingredientId, amountMl, note = null) => ({ ingredientId, amountMl, note });
+const createLine = (ingredientId, amountMl, note = null) => ({ ingredientId, amountMl, note });
 
 /** A small catalog with one of everything that the screens show. */
 export const SCREEN_CATALOG = {
@@ -12,7 +12,11 @@ export const SCREEN_CATALOG = {
       isYearApproximate: true,
       garnish: 'Lime wheel',
       photoKey: 'recipe-daiquiri-00000000',
-      lines: [pour('rum', 60), pour('lime-juice', 30, 'fresh'), pour('simple-syrup', 15)],
+      lines: [
+        createLine('rum', 60),
+        createLine('lime-juice', 30, 'fresh'),
+        createLine('simple-syrup', 15),
+      ],
     },
     { name: 'Gimlet', baseSpirit: 'Gin', year: 1922, lines: ['gin', 'lime-juice', 'simple-syrup'] },
     {
@@ -44,7 +48,11 @@ export const SCREEN_CATALOG = {
       recipeId: 'daiquiri',
       pageNumber: 64,
       changeNote: 'More lime.',
-      lines: [pour('rum', 60), pour('lime-juice', 22.5), pour('simple-syrup', 15)],
+      lines: [
+        createLine('rum', 60),
+        createLine('lime-juice', 22.5),
+        createLine('simple-syrup', 15),
+      ],
     },
     { recipeId: 'gimlet', pageNumber: 90 },
     { printedName: 'Yellow Bird', pageNumber: 90 },

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { usePane, useSelectedId } from '../hooks/usePane.js';
 import { useCatalogIndex } from '../hooks/useStores.js';
 import { Icon } from './Icon.js';
-import { describeSavedRecipe } from './RecipeRow.js';
 import { Row } from './Row.js';
+import { describeSavedRecipe } from './SavedRecipeRow.js';
 import { Text } from './Text.js';
 
 const RATING_BADGES = {

@@ -1,6 +1,7 @@
 import { formatCount } from '../domain/formatCount.js';
 import { useCatalogIndex } from '../hooks/useStores.js';
-import { IconTile, Thumbnail } from './Photo.js';
+import { IconTile } from './IconTile.js';
+import { Thumbnail } from './Photo.js';
 import { Row } from './Row.js';
 
 /** The row of one of the user's lists, pictured by its first drink. */

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER, TOUCH_TARGET } from '../theme/metrics.js';
 import { Text } from './Text.js';
 
-/** The line above a list: its count, the corrected search text if any, then its controls. */
-export function ListToolbar({ summary, correctedText, children }) {
+/** The line above a list: its count, how the search text was read, then its controls. */
+export function ListToolbar({ summary, correctedText, exclusionLabels = [], children }) {
   return (
     <View style={styles.toolbar}>
       <View aria-live="polite" style={styles.summary}>
@@ -15,6 +15,7 @@ export function ListToolbar({ summary, correctedText, children }) {
         )}
         <Text variant="caption" color="secondaryText">
           {summary}
+          {exclusionLabels.length > 0 && ` without ${exclusionLabels.join(' or ')}`}
         </Text>
       </View>
       {children}

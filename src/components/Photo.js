@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { usePhotoUri } from '../hooks/usePhotoUri.js';
 import { useServices } from '../hooks/useStores.js';
 import { createStyles } from '../theme/createStyles.js';
-import { RADII } from '../theme/metrics.js';
-import { Icon } from './Icon.js';
+import { RADII, THUMBNAIL_SIZE } from '../theme/metrics.js';
 import { Text } from './Text.js';
 
 /**
@@ -38,16 +37,6 @@ export function Thumbnail({ subject: { photoKey, name }, isLarge = false, style 
           {name}
         </Text>
       )}
-    </View>
-  );
-}
-
-/** An icon where a row has no picture. */
-export function IconTile({ icon, color = 'primary' }) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.frame, styles.thumbnail, styles.iconTile]}>
-      <Icon name={icon} color={color} />
     </View>
   );
 }
@@ -92,9 +81,8 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.placeholder,
   },
   image: { width: '100%', height: '100%' },
-  thumbnail: { width: 56, height: 56, borderRadius: RADII.control },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.control },
   thumbnailName: { padding: 2, fontSize: 9, lineHeight: 12, textAlign: 'center' },
-  iconTile: { backgroundColor: colors.field },
   photo: { borderRadius: RADII.card },
   photoName: { padding: 12, textAlign: 'center' },
 }));

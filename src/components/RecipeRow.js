@@ -8,7 +8,7 @@ import { usePane, useSelectedId } from '../hooks/usePane.js';
 import { useCatalogIndex, useUserStore } from '../hooks/useStores.js';
 import { BookStatusPill } from './BookStatusPill.js';
 import { Icon } from './Icon.js';
-import { IconTile, Thumbnail } from './Photo.js';
+import { Thumbnail } from './Photo.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
 
@@ -80,31 +80,6 @@ function MarkIcon({ icon, label }) {
     <View role="img" aria-label={label}>
       <Icon name={icon} size={16} color="primary" />
     </View>
-  );
-}
-
-/** The Row props that identify the recipe of a user's record, which the catalog may have retired. */
-export function describeSavedRecipe(index, recipeId) {
-  const recipe = index.recipesById.get(recipeId);
-  if (recipe) return { picture: <Thumbnail subject={recipe} />, title: recipe.name };
-  return {
-    picture: <IconTile icon="archive-outline" color="secondaryText" />,
-    title: 'Recipe retired',
-    details: [index.retiredRecipesById.get(recipeId)?.name],
-  };
-}
-
-/** A RecipeRow, or the "Recipe retired" row. */
-export function SavedRecipeRow({ recipeId }) {
-  const index = useCatalogIndex();
-  const { openScreen } = usePane();
-  const recipe = index.recipesById.get(recipeId);
-  if (recipe) return <RecipeRow recipe={recipe} />;
-  return (
-    <Row
-      {...describeSavedRecipe(index, recipeId)}
-      onPress={() => openScreen('Recipe', { id: recipeId })}
-    />
   );
 }
 

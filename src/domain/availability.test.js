@@ -57,7 +57,7 @@ describe('lists and counts', () => {
       (recipe) => getMissingIngredientIds(index, stockedIngredientIds, recipe).length === 0,
     );
 
-    expect(countFacets(index, {}, userState).canMakeCount).toBe(2);
+    expect(countFacets(index, {}, userState).toggles.canMakeOnly).toBe(2);
     expect(countFacets(index, query, userState).recipeCount).toBe(2);
     expect(queryNames(index, query, userState)).toEqual(['Daiquiri', 'Gimlet']);
     expect(listNames(badgedRecipes)).toEqual(['Daiquiri', 'Gimlet']);

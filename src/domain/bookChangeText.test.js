@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { UNITS } from './amounts.js';
-import { describeBookChange, formatRevisionList } from './bookChangeText.js';
+import { describeBookChange, formatBookChange, formatRevisionList } from './bookChangeText.js';
 
 const ingredientsById = new Map([
   ['lime', { name: 'Lime juice' }],
@@ -33,15 +33,10 @@ function createReplacement(ingredientId) {
 }
 
 function formatChange(change, options) {
-  const { label, printedText, currentText } = describeBookChange(change, {
-    ingredientsById,
-    unit: 'oz',
-    ...options,
-  });
-  return `${label}: ${printedText} → ${currentText}`;
+  return formatBookChange(change, { ingredientsById, unit: 'oz', ...options });
 }
 
-describe('describeBookChange', () => {
+describe('formatBookChange', () => {
   test.each([
     ['Lime juice: ¾ oz → 1 oz', createAmountChange(22.5, 30)],
     ['Replaced: 1 oz Lime juice → 1 oz Lemon juice', createReplacement('lemon')],

@@ -22,8 +22,9 @@ export function listBookPages(index, { searchText = '', filters } = {}, userStat
   const { page, ...query } = parseSearchText(toBookSearchText(searchText));
   const search = runSearch(index, getBookCandidates(index), { ...query, page: null });
   const correctedText = search.correctedText && formatSearchText({ ...search.query, page });
+  const { exclusionLabels } = search;
   const conditions = listFilterConditions(index, filters, userState);
-  const isFiltered = conditions.length > 0 || search.exclusions.length > 0;
+  const isFiltered = conditions.length > 0 || exclusionLabels.length > 0;
   const entries = search.recipes
     .map(({ bookEntry }) => ({
       bookEntry,
@@ -32,7 +33,7 @@ export function listBookPages(index, { searchText = '', filters } = {}, userStat
     .filter(({ recipe }) =>
       recipe ? conditions.every(({ matches }) => matches(recipe)) : !isFiltered,
     );
-  if (!page) return { entries, missingPageNumber: null, correctedText };
+  if (!page) return { entries, missingPageNumber: null, correctedText, exclusionLabels };
 
   const isPrinted = index.bookEntries.some(({ pageNumber }) => pageNumber === page.number);
   const pageNumbers = isPrinted ? [page.number] : findNearestPageNumbers(entries, page.number);
@@ -40,6 +41,7 @@ export function listBookPages(index, { searchText = '', filters } = {}, userStat
     entries: entries.filter(({ bookEntry }) => pageNumbers.includes(bookEntry.pageNumber)),
     missingPageNumber: isPrinted ? null : page.number,
     correctedText,
+    exclusionLabels,
   };
 }
 

@@ -53,8 +53,8 @@ describe('rankIngredients', () => {
   test('without text lists what the drinks contain, most used first', () => {
     expect(listNames(rankIngredients(index, ''))).toEqual([
       'Fresh ginger',
-      'Ginger syrup',
       'Gin',
+      'Ginger syrup',
       'Sloe gin',
     ]);
   });

@@ -1,4 +1,5 @@
 import { endOfDay } from 'date-fns/endOfDay';
+import { set as setDateParts } from 'date-fns/set';
 import { z } from 'zod';
 
 import { createTextSchema, MAX_NOTE_LENGTH } from './text.js';
@@ -23,6 +24,12 @@ export function createJournalFormSchema(getTime) {
     note: noteSchema,
     rating: ratingSchema,
   });
+}
+
+/** Moves `time` to the local day of `date`, and keeps its time of day. */
+export function replaceLocalDay(time, date) {
+  const dayParts = { year: date.getFullYear(), month: date.getMonth(), date: date.getDate() };
+  return setDateParts(time, dayParts).getTime();
 }
 
 /**

@@ -10,6 +10,7 @@ export function useJournalEntries({ searchText, id, rating, recipeId, pageSize }
   const readJournalEntries = useUserStore((state) => state.readJournalEntries);
   const journalVersion = useUserStore((state) => state.journalVersion);
   const [limit, setLimit] = useState(pageSize);
+  const [retryCount, setRetryCount] = useState(0);
   const [page, setPage] = useState({ entries: null, hasMore: false, hasFailed: false });
 
   useEffect(() => {
@@ -21,13 +22,20 @@ export function useJournalEntries({ searchText, id, rating, recipeId, pageSize }
           hasMore: rows.length > limit,
           hasFailed: false,
         }),
-        () => ({ entries: [], hasMore: false, hasFailed: true }),
+        (error) => {
+          console.error(error);
+          return { entries: [], hasMore: false, hasFailed: true };
+        },
       )
       .then((nextPage) => isCurrent && setPage(nextPage));
     return () => {
       isCurrent = false;
     };
-  }, [readJournalEntries, journalVersion, searchText, id, rating, recipeId, limit]);
+  }, [readJournalEntries, journalVersion, searchText, id, rating, recipeId, limit, retryCount]);
 
-  return { ...page, loadMore: () => setLimit(limit + pageSize) };
+  return {
+    ...page,
+    loadMore: () => setLimit(limit + pageSize),
+    reloadEntries: () => setRetryCount(retryCount + 1),
+  };
 }

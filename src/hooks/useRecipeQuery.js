@@ -1,20 +1,9 @@
 import { useMemo } from 'react';
 
+import { applyScope } from '../domain/queryScope.js';
 import { queryRecipes } from '../domain/recipeQuery.js';
 import { useListState } from './useListState.js';
 import { useCatalogIndex, useUserState } from './useStores.js';
-
-/**
- * Applies a screen's `scope` to the user's query. Each part of the scope is optional: `filters`
- * replace those groups, `sort` replaces the sort, and `interpretSearchText` rewrites the text.
- */
-export function applyScope({ searchText, filters, sort }, scope = {}) {
-  return {
-    searchText: scope.interpretSearchText?.(searchText) ?? searchText,
-    filters: { ...filters, ...scope.filters },
-    sort: scope.sort ?? sort,
-  };
-}
 
 /** Runs this screen's query within `scope`, which must keep its identity between renders. */
 export function useRecipeQuery(scope) {

@@ -11,7 +11,7 @@ const GROUP_BY_FIELD = { spirit: 'spirits', type: 'types', creator: 'creators' }
 
 /**
  * The spirits, types, creators and decades that `searchText` names and that some match has, as
- * `{ key, label, filters, searchText }`: the query with the filter in place of the words it used.
+ * `{ key, group, label, filters, searchText }`: the query with the filter replacing its words.
  */
 export function suggestFilters(index, { searchText = '', filters: partialFilters } = {}) {
   const search = searchRecipes(index, searchText);
@@ -37,6 +37,7 @@ function suggestValues(search, filters) {
       const group = GROUP_BY_FIELD[attribute.field];
       return {
         key: `${group}:${attribute.value}`,
+        group,
         label: attribute.value,
         filters: toggleFilterValue(filters, group, attribute.value),
         searchText: formatUnusedText(search, listUsedTerms(attribute)),
@@ -59,6 +60,7 @@ function suggestDecades(index, search, filters) {
     if (!search.recipes.some(({ year }) => isYearInRange(year, yearRange))) return [];
     return {
       key: `yearRange:${decade}`,
+      group: 'yearRange',
       label,
       filters: { ...filters, yearRange },
       searchText: formatUnusedText(search, usedParts),

@@ -28,7 +28,6 @@ export function PageLookup() {
       <View style={styles.field}>
         <View style={styles.controls}>
           <View style={styles.input}>
-            {' '}
             <TextField
               label="Go to page"
               placeholder="Page number"

@@ -15,7 +15,7 @@ export function PagesView({ scope }) {
   const index = useCatalogIndex();
   const userState = useUserState();
   const [listState] = useListState();
-  const { entries, missingPageNumber, correctedText } = useMemo(
+  const { entries, missingPageNumber, correctedText, exclusionLabels } = useMemo(
     () => listBookPages(index, listState, userState),
     [index, listState, userState],
   );
@@ -25,7 +25,11 @@ export function PagesView({ scope }) {
         {describeMissingPage(missingPageNumber) ??
           'Every printed drink, in the order of your book.'}
       </ViewNote>
-      <ListToolbar summary={summarizeEntries(entries)} correctedText={correctedText} />
+      <ListToolbar
+        summary={summarizeEntries(entries)}
+        correctedText={correctedText}
+        exclusionLabels={exclusionLabels}
+      />
       <ScrollList
         items={entries}
         getKey={getEntryKey}

@@ -16,7 +16,7 @@ export function RevisedView({ scope }) {
   const index = useCatalogIndex();
   const unit = useUnit();
   const shareText = useShareText();
-  const { recipes, correctedText } = useRecipeQuery(scope);
+  const { recipes, correctedText, exclusionLabels } = useRecipeQuery(scope);
 
   function shareRevisions() {
     const text = formatRevisionList(recipes, { ingredientsById: index.ingredientsById, unit });
@@ -31,7 +31,11 @@ export function RevisedView({ scope }) {
   return (
     <>
       <ViewNote>{STATUS_MEANINGS.revised}</ViewNote>
-      <ListToolbar summary={formatCount(recipes.length, 'recipe')} correctedText={correctedText}>
+      <ListToolbar
+        summary={formatCount(recipes.length, 'recipe')}
+        correctedText={correctedText}
+        exclusionLabels={exclusionLabels}
+      >
         <IconButton
           icon="share-variant-outline"
           color="primary"

@@ -9,7 +9,7 @@ import { BOOK_STATUS_LABELS } from '../../domain/bookComparison.js';
 import { countFacets } from '../../domain/facets.js';
 import { EMPTY_FILTERS, FLAG_STATE_LABELS, SOURCE_LABELS } from '../../domain/filters.js';
 import { formatCount } from '../../domain/formatCount.js';
-import { applyScope } from '../../hooks/useRecipeQuery.js';
+import { applyScope, isGroupEditable } from '../../domain/queryScope.js';
 import { useCatalogIndex, useUserState } from '../../hooks/useStores.js';
 import { createStyles } from '../../theme/createStyles.js';
 import { GUTTER } from '../../theme/metrics.js';
@@ -38,7 +38,7 @@ export function FiltersSheet({ listState, scope, onApply, onDismiss }) {
     setFilters,
     query,
     facets,
-    isEditable: (group) => scope?.filters?.[group] === undefined,
+    isEditable: (group) => isGroupEditable(scope, group),
   };
 
   function applyDraft() {
@@ -79,7 +79,7 @@ export function FiltersSheet({ listState, scope, onApply, onDismiss }) {
             {formatCount(facets.recipeCount, 'recipe')}
           </Text>
           <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
-            {facets.canMakeCount} you can make
+            {facets.toggles.canMakeOnly} you can make
           </Text>
         </View>
         <Button label="Apply" variant="filled" onPress={applyDraft} />

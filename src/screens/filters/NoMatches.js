@@ -2,9 +2,9 @@ import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { suggestFilterRemoval } from '../../domain/facets.js';
 import { EMPTY_FILTERS } from '../../domain/filters.js';
+import { applyScope } from '../../domain/queryScope.js';
 import { queryRecipes } from '../../domain/recipeQuery.js';
 import { useListState } from '../../hooks/useListState.js';
-import { applyScope } from '../../hooks/useRecipeQuery.js';
 import { useCatalogIndex, useUserState } from '../../hooks/useStores.js';
 
 // The labels of these groups are nouns; "3 without No egg" would not read.

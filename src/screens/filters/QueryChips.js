@@ -1,19 +1,22 @@
 import { Chip, ChipScroller } from '../../components/Chip.js';
-import { listAppliedFilters } from '../../domain/filters.js';
+import { applyScope, isGroupEditable, listEditableFilters } from '../../domain/queryScope.js';
 import { suggestFilters } from '../../domain/search/suggestions.js';
 import { useListState } from '../../hooks/useListState.js';
 import { usePane } from '../../hooks/usePane.js';
 import { useCatalogIndex, useSettingsStore } from '../../hooks/useStores.js';
 
 /** One line above a list: filters that the search text suggests, applied filters, recent drinks. */
-export function QueryChips({ showsRecentRecipes }) {
+export function QueryChips({ scope, showsRecentRecipes }) {
   const index = useCatalogIndex();
   const { openScreen } = usePane();
   const [listState, updateListState] = useListState();
   const recentRecipeIds = useSettingsStore((state) => state.recentRecipeIds);
 
-  const suggestions = suggestFilters(index, listState);
-  const appliedFilters = listAppliedFilters(index, listState.filters);
+  const { searchText } = applyScope(listState, scope);
+  const suggestions = suggestFilters(index, { searchText, filters: listState.filters }).filter(
+    ({ group }) => isGroupEditable(scope, group),
+  );
+  const appliedFilters = listEditableFilters(index, listState.filters, scope);
   const recentRecipes = showsRecentRecipes
     ? recentRecipeIds.map((id) => index.recipesById.get(id)).filter(Boolean)
     : [];
@@ -31,13 +34,13 @@ export function QueryChips({ showsRecentRecipes }) {
           onPress={() => updateListState({ filters: remainingFilters })}
         />
       ))}
-      {suggestions.map(({ key, label, filters, searchText }) => (
+      {suggestions.map(({ key, label, filters, searchText: remainingText }) => (
         <Chip
           key={key}
           label={label}
           aria-label={`Add filter: ${label}`}
           icon="plus"
-          onPress={() => updateListState({ filters, searchText })}
+          onPress={() => updateListState({ filters, searchText: remainingText })}
         />
       ))}
       {recentRecipes.map(({ id, name }) => (

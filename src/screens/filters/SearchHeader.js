@@ -5,7 +5,7 @@ import { Header } from '../../components/Header.js';
 import { IconButton } from '../../components/IconButton.js';
 import { SearchField } from '../../components/SearchField.js';
 import { Text } from '../../components/Text.js';
-import { listAppliedFilters } from '../../domain/filters.js';
+import { listEditableFilters } from '../../domain/queryScope.js';
 import { getSearchIndex } from '../../domain/search/searchIndex.js';
 import { useListState } from '../../hooks/useListState.js';
 import { useCatalogIndex } from '../../hooks/useStores.js';
@@ -15,7 +15,7 @@ import { QueryChips } from './QueryChips.js';
 
 /**
  * The header of every recipe list: search field, Filters button, `children` (top tabs or a title)
- * and the chips. `scope` is what the screen adds to the user's query; see `useRecipeQuery`.
+ * and the chips. `scope` is what the screen adds to the user's query; see `applyScope`.
  */
 export function SearchHeader({ label, scope, onBack, onChangeText, children }) {
   const styles = useStyles();
@@ -23,7 +23,7 @@ export function SearchHeader({ label, scope, onBack, onChangeText, children }) {
   const [listState, updateListState] = useListState();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
-  const filterCount = listAppliedFilters(index, listState.filters).length;
+  const filterCount = listEditableFilters(index, listState.filters, scope).length;
 
   // Android's back button hides the keyboard without blurring the field.
   useEffect(() => {
@@ -58,7 +58,7 @@ export function SearchHeader({ label, scope, onBack, onChangeText, children }) {
         </IconButton>
       </Header>
       {children}
-      <QueryChips showsRecentRecipes={isTyping && listState.searchText === ''} />
+      <QueryChips scope={scope} showsRecentRecipes={isTyping && listState.searchText === ''} />
       {isSheetOpen && (
         <FiltersSheet
           listState={listState}

@@ -7,8 +7,9 @@ import { DecadeChart } from '../../components/DecadeChart.js';
 import { TextField } from '../../components/Field.js';
 import { Section } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
+import { normalizeFilters } from '../../domain/filters.js';
 import { formatYearRange, getYearBounds, isYearInRange } from '../../domain/years.js';
-import { useServices } from '../../hooks/useStores.js';
+import { useCatalogIndex, useServices } from '../../hooks/useStores.js';
 import { TOUCH_TARGET } from '../../theme/metrics.js';
 
 const THUMB_SIZE = 24;
@@ -19,18 +20,15 @@ export function YearFilter({ draft: { filters, setFilters, facets }, onSlidingCh
   const { colors } = useTheme();
   const bounds = getYearBounds(useServices().getTime());
   const range = filters.yearRange ?? bounds;
-
-  function setRange(from, to) {
-    const isNarrowed = from > bounds.from || to < bounds.to;
-    setFilters((current) => ({ ...current, yearRange: isNarrowed ? { from, to } : null }));
-  }
+  const isNarrowed = normalizeFilters(useCatalogIndex(), filters).yearRange !== null;
+  const setRange = (from, to) => setFilters((current) => ({ ...current, yearRange: { from, to } }));
 
   return (
     <Section
       title="Year"
       accessory={
         <Text variant="detail" color="secondaryText">
-          {filters.yearRange ? formatYearRange(range) : 'Any year'}
+          {isNarrowed ? formatYearRange(range) : 'Any year'}
         </Text>
       }
     >

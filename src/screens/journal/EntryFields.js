@@ -1,12 +1,12 @@
-import { set as setDateParts } from 'date-fns/set';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates';
 
 import { PickerField } from '../../components/Field.js';
 import { RecipePickerSheet } from '../../components/RecipePickerSheet.js';
-import { describeSavedRecipe } from '../../components/RecipeRow.js';
+import { describeSavedRecipe } from '../../components/SavedRecipeRow.js';
 import { formatDate } from '../../domain/dateText.js';
+import { replaceLocalDay } from '../../domain/journal.js';
 import { useCatalogIndex } from '../../hooks/useStores.js';
 
 registerTranslation('en', en);
@@ -40,10 +40,8 @@ export function DateField({ control }) {
   // One Date per opening: the picker resets its selection whenever this prop changes identity.
   const [initialDate, setInitialDate] = useState(null);
 
-  /** Takes the picked local day and keeps the entry's time of day. */
   function confirmDate({ date = initialDate }) {
-    const dayParts = { year: date.getFullYear(), month: date.getMonth(), date: date.getDate() };
-    field.onChange(setDateParts(field.value, dayParts).getTime());
+    field.onChange(replaceLocalDay(field.value, date));
     setInitialDate(null);
   }
 

@@ -33,8 +33,9 @@ function NewEntryForm({ recipeId = '', rating = 'none' }) {
 
 /** Follows the stored row, so that Save never restores what sync or another screen has changed. */
 function StoredEntryForm({ initialEntry }) {
-  const { entries } = useJournalEntries({ id: initialEntry.id, pageSize: 1 });
-  return <EntryForm entry={entries?.[0] ?? initialEntry} isDeleted={entries?.length === 0} />;
+  const { entries, hasFailed } = useJournalEntries({ id: initialEntry.id, pageSize: 1 });
+  const isDeleted = entries?.length === 0 && !hasFailed;
+  return <EntryForm entry={entries?.[0] ?? initialEntry} isDeleted={isDeleted} />;
 }
 
 function EntryForm({ entry: { id, recipeId, occurredAt, note, rating }, isDeleted = false }) {

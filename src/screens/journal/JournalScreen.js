@@ -28,7 +28,7 @@ export function JournalScreen() {
   const { getTime } = useServices();
   const { openScreen } = usePane();
   const [{ view = 'all', searchText }, updateListState] = useListState();
-  const { entries, hasMore, hasFailed, loadMore } = useJournalEntries({
+  const { entries, hasMore, hasFailed, loadMore, reloadEntries } = useJournalEntries({
     searchText,
     rating: VIEWS[view].rating,
     pageSize: PAGE_SIZE,
@@ -44,7 +44,7 @@ export function JournalScreen() {
           title="The journal did not open"
           message="Your entries are still on this device."
         >
-          <Button label="Try again" variant="filled" onPress={loadMore} />
+          <Button label="Try again" variant="filled" onPress={reloadEntries} />
         </EmptyState>
       );
     }

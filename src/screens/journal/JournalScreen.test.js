@@ -15,8 +15,10 @@ import {
 const NOW = new Date(2026, 6, 20, 21).getTime();
 
 async function openJournal(prepare) {
-  await renderApp({ services: createScreenServices({ getTime: () => NOW }), prepare });
+  const services = createScreenServices({ getTime: () => NOW });
+  await renderApp({ services, prepare });
   await openTab('Journal');
+  return services;
 }
 
 async function saveTwoEntries(user) {
@@ -108,5 +110,24 @@ describe('editing an entry', () => {
   test('"Delete entry" removes it from the feed', async () => {
     await pressButton('Delete entry');
     expect(listRowTitles('journal-entry')).toEqual(['Daiquiri']);
+  });
+});
+
+describe('when a read of the journal fails', () => {
+  beforeEach(async () => {
+    const connection = await (await openJournal(saveTwoEntries)).openDatabase();
+    jest.spyOn(connection, 'getAllAsync').mockRejectedValueOnce(new Error('disk I/O error'));
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+  });
+
+  test('"Try again" reads it again', async () => {
+    await openView('Liked');
+    await pressButton('Try again');
+    expect(listRowTitles('journal-entry')).toEqual(['Daiquiri']);
+  });
+
+  test('the form of an entry stays open', async () => {
+    await pressButton('Gimlet');
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Too sharp');
   });
 });

@@ -1,5 +1,5 @@
 import { Chevron } from '../../components/Icon.js';
-import { IconTile } from '../../components/Photo.js';
+import { IconTile } from '../../components/IconTile.js';
 import { Row } from '../../components/Row.js';
 import { listBuyNext } from '../../domain/availability.js';
 import { formatCount } from '../../domain/formatCount.js';
@@ -35,7 +35,7 @@ export function Shortcuts() {
   const { openScreen } = usePane();
   const userState = useUserState();
   const index = useCatalogIndex();
-  const [bestBuy] = listBuyNext(index, userState.stockedIngredientIds);
+  const [topSuggestion] = listBuyNext(index, userState.stockedIngredientIds);
 
   function summarizeCollection({ filters, markedIdsKey }) {
     const recipeCount = queryRecipes(index, { filters }, userState).recipes.length;
@@ -51,8 +51,8 @@ export function Shortcuts() {
         picture={<IconTile icon="cart-outline" />}
         title="Buy next"
         details={[
-          bestBuy
-            ? `${bestBuy.ingredient.name} unlocks ${formatCount(bestBuy.recipes.length, 'drink')}`
+          topSuggestion
+            ? `${topSuggestion.ingredient.name} unlocks ${formatCount(topSuggestion.recipes.length, 'drink')}`
             : 'The ingredients that unlock most drinks',
         ]}
         badge={<Chevron />}

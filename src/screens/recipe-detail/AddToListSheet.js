@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { CheckboxIcon } from '../../components/Icon.js';
+import { IconTile } from '../../components/IconTile.js';
 import { ListNameDialog } from '../../components/ListNameDialog.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Page } from '../../components/Page.js';
-import { IconTile } from '../../components/Photo.js';
 import { Row } from '../../components/Row.js';
 import { Sheet } from '../../components/Sheet.js';
 import { useUserStore } from '../../hooks/useStores.js';

@@ -2,11 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { failWritesTo, launchStores } from '../../../testing/launchStores.js';
 import {
+  enterSearch,
   enterText,
   listRowTitles,
+  openView,
   pressButton,
   pressByRole,
-  openView,
   renderApp,
   runAndSettle,
   TABLET,
@@ -101,6 +102,21 @@ test('going back asks before dropping a comment past the limit', async () => {
   await enterText('My comment', 'a'.repeat(2001));
   await pressButton('Back');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('going back asks before dropping a comment that could not be saved', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  await failWritesTo(await openDaiquiri(), 'recipeMarks');
+  await enterText('My comment', 'Less sugar');
+  await pressButton('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a spirit’s list does not suggest another spirit as a filter', async () => {
+  await openDaiquiri();
+  await pressByRole('link', 'Rum');
+  await enterSearch('gin');
+  expect(screen.queryByLabelText('Add filter: Gin')).toBeNull();
 });
 
 test('a list created in place holds the recipe', async () => {

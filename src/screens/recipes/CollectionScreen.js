@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Header } from '../../components/Header.js';
 import { Page } from '../../components/Page.js';
-import { SavedRecipeRow } from '../../components/RecipeRow.js';
+import { SavedRecipeRow } from '../../components/SavedRecipeRow.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { listAppliedFilters } from '../../domain/filters.js';

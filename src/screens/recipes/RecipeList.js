@@ -14,7 +14,7 @@ import { SortMenu } from './SortMenu.js';
 /** The rows of this screen's query, under their count. A `scope` with a sort hides the sort menu. */
 export function RecipeList({ scope, hasDescriptions = false, ...listProps }) {
   const index = useCatalogIndex();
-  const { recipes, correctedText, sort, searchText } = useRecipeQuery(scope);
+  const { recipes, correctedText, exclusionLabels, sort, searchText } = useRecipeQuery(scope);
   const getTitle = useCallback((recipe) => getSectionTitle(recipe, sort.key), [sort.key]);
   const renderRecipe = useCallback(
     (recipe) => (
@@ -28,7 +28,11 @@ export function RecipeList({ scope, hasDescriptions = false, ...listProps }) {
   );
   return (
     <>
-      <ListToolbar summary={formatCount(recipes.length, 'recipe')} correctedText={correctedText}>
+      <ListToolbar
+        summary={formatCount(recipes.length, 'recipe')}
+        correctedText={correctedText}
+        exclusionLabels={exclusionLabels}
+      >
         {!scope?.sort && <SortMenu appliedSort={sort} />}
       </ListToolbar>
       <ScrollList

@@ -97,3 +97,9 @@ test('a creator opens their drinks', async () => {
   await pressButton('Ada Coleman');
   expect(listRowTitles()).toEqual(['Hanky Panky']);
 });
+
+test('the count names what the search text excluded', async () => {
+  await renderApp();
+  await enterSearch('no lime');
+  expect(screen.getByText('2 recipes without lime juice')).toBeOnTheScreen();
+});

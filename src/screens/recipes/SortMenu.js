@@ -20,9 +20,9 @@ export function SortMenu({ appliedSort }) {
     icon: isApplied ? 'check' : undefined,
     onPress: () => updateListState({ sort }),
   });
-  const items = SORT_OPTIONS.map(({ label, ...sort }, optionIndex) => {
+  const items = SORT_OPTIONS.map(({ label, ...sort }) => {
     // Picking the default order outside a search must not switch ranking off for later searches.
-    const isDefault = optionIndex === 0 && searchText === '';
+    const isDefault = sort.key === 'name' && sort.direction === 'asc' && searchText === '';
     return createItem(
       label,
       isDefault ? null : sort,

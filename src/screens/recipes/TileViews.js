@@ -62,14 +62,14 @@ function TileGrid({ grouping, filterGroup, scope, getColor }) {
   );
 }
 
-/** A typical drink: the group's namesake, or its simplest credited and garnished classic. */
+/** A typical drink: the recipe with the group's name, else its simplest credited and garnished classic. */
 function selectCoverRecipe(value, recipes) {
-  const namesake = recipes.find(({ name }) => name.toLowerCase() === value.toLowerCase());
+  const sameNameRecipe = recipes.find(({ name }) => name.toLowerCase() === value.toLowerCase());
   const classics = recipes.filter(
     ({ creator, source, garnish, spirits }) =>
       source === 'classic' && creator && garnish && spirits.length === 1,
   );
-  return namesake ?? sortByKey(classics, ({ lines }) => lines.length)[0] ?? recipes[0];
+  return sameNameRecipe ?? sortByKey(classics, ({ lines }) => lines.length)[0] ?? recipes[0];
 }
 
 function Tile({ group: { value, recipes }, color, onPress }) {

@@ -15,12 +15,12 @@ export function BackupSection() {
   const importBackup = useUserStore((state) => state.importBackup);
   const showNotice = useNoticeStore((state) => state.showNotice);
 
-  const exporting = useAsyncAction(async () => {
+  const exportAction = useAsyncAction(async () => {
     const date = formatISO(getTime(), { representation: 'date' });
     await sharing.shareJsonFile(`second-pour-${date}.json`, await exportBackup());
   });
 
-  const importing = useAsyncAction(async () => {
+  const importAction = useAsyncAction(async () => {
     const file = await sharing.pickFile();
     if (!file) return;
     checkBackupSize(file.size);
@@ -43,21 +43,21 @@ export function BackupSection() {
               label="Export"
               icon="tray-arrow-up"
               variant="outlined"
-              isBusy={exporting.isBusy}
-              onPress={exporting.runAction}
+              isBusy={exportAction.isBusy}
+              onPress={exportAction.runAction}
             />
             <Button
               label="Import"
               icon="tray-arrow-down"
               variant="outlined"
-              isBusy={importing.isBusy}
-              onPress={importing.runAction}
+              isBusy={importAction.isBusy}
+              onPress={importAction.runAction}
             />
           </>
         }
       >
-        <ErrorText message={exporting.errorMessage} />
-        <ErrorText message={importing.errorMessage} />
+        <ErrorText message={exportAction.errorMessage} />
+        <ErrorText message={importAction.errorMessage} />
       </StatusCard>
     </Section>
   );
