@@ -1,4 +1,5 @@
 import {
+  memo,
   useCallback,
   useImperativeHandle,
   useLayoutEffect,
@@ -56,7 +57,7 @@ export function ScrollList({ items, emptyState, ...props }) {
   );
 }
 
-function FilledList({
+const FilledList = memo(function FilledList({
   ref,
   items,
   renderItem,
@@ -131,7 +132,7 @@ function FilledList({
       {...props}
     />
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   sectionTitle: { paddingHorizontal: GUTTER, paddingVertical: 6, backgroundColor: colors.surface },

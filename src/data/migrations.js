@@ -12,16 +12,10 @@ const SYNC_COLUMNS_V1 = `
  */
 export const MIGRATIONS = [
   `
-  CREATE TABLE catalogMeta (
+  CREATE TABLE catalog (
     id INTEGER PRIMARY KEY CHECK (id = 1),
-    schemaVersion INTEGER NOT NULL,
+    releaseNumber INTEGER NOT NULL,
     json TEXT NOT NULL
-  );
-  CREATE TABLE catalogRows (
-    tableName TEXT NOT NULL,
-    position INTEGER NOT NULL,
-    json TEXT NOT NULL,
-    PRIMARY KEY (tableName, position)
   );
 
   CREATE TABLE inventoryItems (

@@ -136,7 +136,7 @@ describe('catalog', () => {
     jest.spyOn(console, 'error').mockImplementation();
     const app = await launchWithPublishedRelease(buildNumberedRelease(2, 'Gimlet'));
     const expected = listRecipeNames(app);
-    await failWritesTo(app.services, 'catalogMeta');
+    await failWritesTo(app.services, 'catalog');
 
     await app.catalog.checkForUpdate();
 

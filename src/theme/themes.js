@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 
 import { FONT_FAMILIES } from './typography.js';
 
@@ -97,13 +97,15 @@ function createMaterialFonts() {
   };
 }
 
-function createTheme(baseTheme, tokens, inverseTokens) {
+// Importing MD3LightTheme or MD3DarkTheme would bundle all of Paper; its provider adds the defaults.
+function createTheme(tokens, inverseTokens) {
   return {
-    ...baseTheme,
+    dark: tokens === DARK_TOKENS,
+    mode: 'exact',
     colors: { ...tokens, ...createMaterialColors(tokens, inverseTokens) },
     fonts: createMaterialFonts(),
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, LIGHT_TOKENS, DARK_TOKENS);
-export const darkTheme = createTheme(MD3DarkTheme, DARK_TOKENS, LIGHT_TOKENS);
+export const lightTheme = createTheme(LIGHT_TOKENS, DARK_TOKENS);
+export const darkTheme = createTheme(DARK_TOKENS, LIGHT_TOKENS);

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { AfterFirstPaint } from '../../components/AfterFirstPaint.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Page } from '../../components/Page.js';
 import { Screen } from '../../components/Screen.js';
@@ -20,8 +21,6 @@ export function RecipeScreen({ id }) {
   const isFocused = useIsFocused();
   const recordRecipeView = useSettingsStore((state) => state.recordRecipeView);
   const [servings, setServings] = useState(1);
-  // The notes start below the viewport, so they render after the recipe is painted.
-  const showsNotes = useDeferredValue(true, false);
   const recipe = index.recipesById.get(id);
 
   useEffect(() => {
@@ -42,7 +41,9 @@ export function RecipeScreen({ id }) {
             message={`${index.retiredRecipesById.get(id)?.name ?? 'This drink'} is not in the current catalog. Your notes on it are kept.`}
           />
         )}
-        {showsNotes && <PersonalNotes recipeId={id} />}
+        <AfterFirstPaint>
+          <PersonalNotes recipeId={id} />
+        </AfterFirstPaint>
       </Page>
     </Screen>
   );
