@@ -20,7 +20,10 @@ export function exportPreview() {
 
 /** Serves the result of `exportPreview` on a free loopback port. */
 export async function servePreview() {
-  const server = createServer(createStaticHandler(PREVIEW_DIRECTORY, { single: true, etag: true }));
+  // A phone has these files on disk, so the browser need not revalidate them.
+  const server = createServer(
+    createStaticHandler(PREVIEW_DIRECTORY, { single: true, maxAge: 3600 }),
+  );
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return { url: `http://127.0.0.1:${server.address().port}`, close: () => server.close() };
 }

@@ -1,6 +1,7 @@
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { StyleSheet } from 'react-native';
 
 export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, Fraunces_600SemiBold };
 
@@ -13,7 +14,7 @@ export const FONT_FAMILIES = {
 
 const { regular, semibold, display } = FONT_FAMILIES;
 
-export const TEXT_VARIANTS = {
+export const TEXT_VARIANTS = StyleSheet.create({
   display: { fontFamily: display, fontSize: 36, lineHeight: 44 },
   title: { fontFamily: display, fontSize: 24, lineHeight: 30 },
   subtitle: { fontFamily: display, fontSize: 20, lineHeight: 26 },
@@ -24,4 +25,4 @@ export const TEXT_VARIANTS = {
   detail: { fontFamily: regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: regular, fontSize: 13, lineHeight: 17 },
   badge: { fontFamily: semibold, fontSize: 12, lineHeight: 16 },
-};
+});
