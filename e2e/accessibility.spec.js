@@ -2,52 +2,9 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 import { TABLET } from './support/Device.js';
 import { expect, test } from './support/fixtures.js';
+import { SCREEN_SEQUENCES } from './support/screenSequences.js';
 
 const SMALL_PHONE = { width: 320, height: 568 };
-
-/** Each tour yields the name of every screen that it reaches. */
-const TOURS = {
-  async *Recipes(device) {
-    for (const view of ['Spirits', 'Creators', 'Timeline', 'All']) {
-      await device.openTab(view);
-      yield view;
-    }
-    await device.pressButton('Filters');
-    await device.toggleCheckbox(/^Rum, /);
-    yield 'Filters';
-    await device.pressButton('Apply');
-    await device.openRecipe('Daiquiri');
-    yield 'Recipe Detail';
-    await device.getLine('Simple syrup').first().click();
-    yield 'Ingredient Profile';
-  },
-
-  async *Book(device) {
-    for (const view of ['Book', 'By page', 'Revised', 'New']) {
-      await device.openTab(view);
-      yield view;
-    }
-  },
-
-  async *personal(device) {
-    await device.openTab('My Bar');
-    await device.toggleCheckbox('Gin');
-    yield 'My Bar';
-    await device.pressButton(/^Buy next/);
-    yield 'Buy next';
-    await device.openTab('Ingredients');
-    yield 'Ingredients';
-    await device.openTab('Journal');
-    yield 'Journal';
-    await device.pressButton('Add entry');
-    yield 'New entry';
-    await device.pressButton('Back');
-    await device.pressButton('Settings');
-    yield 'Settings';
-    await device.pressButton('Sign in');
-    yield 'Sign in';
-  },
-};
 
 async function listViolations(page) {
   const { violations } = await new AxeBuilder({ page })
@@ -62,10 +19,14 @@ for (const [colorScheme, viewport] of Object.entries({ light: SMALL_PHONE, dark:
   test.describe(`${colorScheme}, ${viewport.width} wide`, () => {
     test.use({ colorScheme, viewport });
 
-    for (const [tourName, visitScreens] of Object.entries(TOURS)) {
-      test(`the ${tourName} screens have no WCAG AA violation`, async ({ device }) => {
-        for await (const screenName of visitScreens(device)) {
-          expect.soft(await listViolations(device.page), screenName).toEqual([]);
+    for (const [area, visitScreens] of Object.entries(SCREEN_SEQUENCES)) {
+      test(`the ${area} screens have no WCAG AA violation`, async ({
+        connectedDevice: device,
+        server,
+      }) => {
+        for await (const screenName of visitScreens(device, server)) {
+          // Polled, because text has less contrast while it fades in.
+          await expect.poll(() => listViolations(device.page), screenName).toEqual([]);
         }
       });
     }

@@ -121,6 +121,10 @@ export class Device {
     await picker.getByTestId('row-title').getByText(name, { exact: true }).click();
   }
 
+  waitForSheetsToClose() {
+    return expect(this.page.locator('[role="dialog"]')).toHaveCount(0);
+  }
+
   async requestCode(email) {
     await this.pressButton('Settings');
     await this.pressButton('Sign in');

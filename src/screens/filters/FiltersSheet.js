@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { AfterFirstPaint } from '../../components/AfterFirstPaint.js';
 import { Button } from '../../components/Button.js';
 import { Page } from '../../components/Page.js';
 import { Sheet } from '../../components/Sheet.js';
@@ -57,20 +58,22 @@ export function FiltersSheet({ listState, scope, onApply, onDismiss }) {
           getColor={getCategoryColor}
         />
         <ValueFilter draft={draft} group="types" title="Type" />
-        {draft.isEditable('yearRange') && (
-          <YearFilter draft={draft} onSlidingChange={setIsSliding} />
-        )}
-        <ValueFilter
-          draft={draft}
-          group="bookStatuses"
-          title="Book"
-          labels={BOOK_STATUS_LABELS}
-          getColor={(bookStatus) => BOOK_STATUS_COLORS[bookStatus]}
-        />
-        <CreatorFilter draft={draft} />
-        <IngredientFilter draft={draft} />
-        <ValueFilter draft={draft} group="sources" title="Source" labels={SOURCE_LABELS} />
-        <ValueFilter draft={draft} group="flagStates" title="Flag" labels={FLAG_STATE_LABELS} />
+        <AfterFirstPaint>
+          {draft.isEditable('yearRange') && (
+            <YearFilter draft={draft} onSlidingChange={setIsSliding} />
+          )}
+          <ValueFilter
+            draft={draft}
+            group="bookStatuses"
+            title="Book"
+            labels={BOOK_STATUS_LABELS}
+            getColor={(bookStatus) => BOOK_STATUS_COLORS[bookStatus]}
+          />
+          <CreatorFilter draft={draft} />
+          <IngredientFilter draft={draft} />
+          <ValueFilter draft={draft} group="sources" title="Source" labels={SOURCE_LABELS} />
+          <ValueFilter draft={draft} group="flagStates" title="Flag" labels={FLAG_STATE_LABELS} />
+        </AfterFirstPaint>
       </Page>
       <View style={styles.footer}>
         <Button label="Clear" onPress={() => setFilters(EMPTY_FILTERS)} />
