@@ -35,6 +35,7 @@ export const RecipeRow = memo(function RecipeRow({ recipe, note, description }) 
       details={[formatByline(recipe), missingText]}
       badge={<RecipeBadges recipe={recipe} canMake={canMake} hasStatus={!description} />}
       isTinted={canMake}
+      isTopAligned={Boolean(description)}
       isSelected={selectedId === recipe.id}
       onPress={() => openScreen('Recipe', { id: recipe.id })}
     >

@@ -17,6 +17,7 @@ export function Row({
   controls,
   isTinted = false,
   isSelected = false,
+  isTopAligned = false,
   children,
   ...props
 }) {
@@ -24,7 +25,7 @@ export function Row({
   const Content = props.onPress ? Touchable : View;
   return (
     <View style={[styles.row, isTinted && styles.tinted, isSelected && styles.selected]}>
-      <Content style={styles.content} {...props}>
+      <Content style={[styles.content, isTopAligned && styles.topAligned]} {...props}>
         {picture}
         <View style={styles.text}>
           <Text testID="row-title" variant="heading" color={isSelected ? 'primary' : 'text'}>
@@ -66,5 +67,6 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: ROW_GUTTER,
   },
+  topAligned: { alignItems: 'flex-start', paddingVertical: 12 },
   text: { flex: 1 },
 }));

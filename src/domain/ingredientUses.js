@@ -42,13 +42,19 @@ export function listStyleRecipes(ingredient) {
   return sortDistinctRecipes(recipes.filter((recipe) => !ownRecipes.has(recipe)));
 }
 
+/** "Used in 3 drinks", or "Works in 3 drinks" for a style that no recipe calls for by name. */
+export function formatRecipeUse(index, { id, recipes }) {
+  const verb = index.recipesByIngredientId.has(id) ? 'Used' : 'Works';
+  return `${verb} in ${formatCount(recipes.length, 'drink')}`;
+}
+
 /** The detail line of an ingredient's row, such as "Used in 1 drink · Garnishes 84 drinks". */
 export function summarizeUses(index, ingredient) {
   const { recipes, houseUses } = ingredient;
   const styleCount = listStyleRecipes(ingredient).length;
   const garnishCount = listGarnishedRecipes(index, ingredient).length;
   const parts = [
-    recipes.length > 0 && `Used in ${formatCount(recipes.length, 'drink')}`,
+    recipes.length > 0 && formatRecipeUse(index, ingredient),
     styleCount > 0 && `Styles in ${formatCount(styleCount, 'drink')}`,
     garnishCount > 0 && `Garnishes ${formatCount(garnishCount, 'drink')}`,
   ].filter(Boolean);

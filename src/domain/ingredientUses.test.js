@@ -10,6 +10,7 @@ const index = buildIndex({
   ingredients: [
     { name: 'White rum', parentId: 'rum' },
     { name: 'Overproof rum', parentId: 'white-rum' },
+    { name: 'Spiced rum', parentId: 'rum' },
     { name: 'Lime' },
     { name: 'Candied ginger' },
     { name: 'Quince' },
@@ -35,6 +36,7 @@ test('a garnish counts only for the longest ingredient name in it', () => {
 
 test.each([
   ['rum', 'Used in 1 drink · Styles in 2 drinks'],
+  ['spiced-rum', 'Works in 1 drink'],
   ['candied-ginger', 'Garnishes 1 drink'],
   ['sugar', 'Used in 1 house recipe'],
   ['quince', 'No drink requires it'],

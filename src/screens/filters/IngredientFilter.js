@@ -64,7 +64,7 @@ export function IngredientFilter({ draft: { filters, setFilters, query } }) {
           describeItem={(ingredient) => ({
             picture: <Thumbnail subject={ingredient} />,
             title: ingredient.name,
-            details: [formatCount(countRecipesWithPick(ingredient.id), 'recipe')],
+            details: [`Leaves ${formatCount(countRecipesWithPick(ingredient.id), 'recipe')}`],
           })}
           onPick={({ id }) => setFilters(toggleFilterValue(filters, pickedGroup, id))}
           onClose={() => setPickedGroup(null)}

@@ -14,8 +14,11 @@ import { Section } from '../../components/Section.js';
 import { StockCheckbox } from '../../components/StockCheckbox.js';
 import { Text } from '../../components/Text.js';
 import { UnitControl } from '../../components/UnitControl.js';
-import { formatCount } from '../../domain/formatCount.js';
-import { listGarnishedRecipes, listStyleRecipes } from '../../domain/ingredientUses.js';
+import {
+  formatRecipeUse,
+  listGarnishedRecipes,
+  listStyleRecipes,
+} from '../../domain/ingredientUses.js';
 import { usePane } from '../../hooks/usePane.js';
 import { useCatalogIndex, useIsStocked } from '../../hooks/useStores.js';
 import { createStyles } from '../../theme/createStyles.js';
@@ -84,7 +87,7 @@ function IngredientProfile({ ingredient }) {
       />
       <RelatedRows title="Styles" items={ingredient.styles} renderItem={renderIngredient} />
       <RelatedRows
-        title={`Used in ${formatCount(recipes.length, 'drink')}`}
+        title={formatRecipeUse(index, ingredient)}
         items={recipes}
         renderItem={renderRecipe}
       />

@@ -57,6 +57,8 @@ function CodeForm({ email }) {
           inputCellLength={CODE_LENGTH}
           keyboardType="number-pad"
           autoComplete="one-time-code"
+          placeholder="••••••"
+          placeholderTextColor={colors.secondaryText}
           autoFocus
           selectTextOnFocus
           maxFontSizeMultiplier={1.3}
@@ -77,6 +79,7 @@ function CodeForm({ email }) {
 }
 
 function ResendButton({ email, onSent }) {
+  const styles = useStyles();
   const { getTime } = useServices();
   const requestCode = useAccountStore((state) => state.requestCode);
   const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
@@ -92,20 +95,23 @@ function ResendButton({ email, onSent }) {
     return () => clearInterval(interval);
   }, [getTime]);
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text variant="detail" color="secondaryText" style={styles.countdown}>
+        Send again in {remainingSeconds} s
+      </Text>
+    );
+  }
   return (
     <>
       <ErrorText message={request.errorMessage} />
-      <Button
-        label={remainingSeconds > 0 ? `Send again in ${remainingSeconds} s` : 'Send again'}
-        disabled={remainingSeconds > 0}
-        isBusy={request.isBusy}
-        onPress={request.runAction}
-      />
+      <Button label="Send again" isBusy={request.isBusy} onPress={request.runAction} />
     </>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  countdown: { paddingVertical: 14, textAlign: 'center' },
   input: {
     flex: 1,
     height: 64,
