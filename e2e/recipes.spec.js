@@ -94,3 +94,18 @@ test('the inventory and the unit survive a restart with no server', async ({
   await expect(device.getLine('Campari')).toContainText('30 ml');
   await expect(device.getLine('Campari')).not.toContainText('missing');
 });
+
+test('selecting a filter chip does not move the other chips', async ({ device }) => {
+  await device.pressButton('Filters');
+  const readChipPositions = () =>
+    device
+      .getByRole('checkbox', /^(Gin|Vodka|Tiki|Punch), /)
+      .evaluateAll((chips) => chips.map((chip) => [chip.offsetLeft, chip.offsetTop]));
+  await expect.poll(readChipPositions).toHaveLength(4);
+  const initialPositions = await readChipPositions();
+
+  await device.toggleCheckbox(/^Rum, /);
+
+  await expect(device.getByRole('checkbox', /^Rum, /)).toBeChecked();
+  expect(await readChipPositions()).toEqual(initialPositions);
+});

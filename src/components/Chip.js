@@ -7,8 +7,20 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** An outlined pill that fills when selected. At a count of zero it is dimmed but still usable. */
-export function Chip({ label, count, icon, trailingIcon, color, isSelected = false, ...props }) {
+/**
+ * An outlined pill that fills when selected. At a count of zero it is dimmed but still usable.
+ * Neither selection nor a count below 100 changes its width, so a tap does not move the next chip.
+ */
+export function Chip({
+  label,
+  count,
+  icon,
+  trailingIcon,
+  color,
+  isSelected = false,
+  children,
+  ...props
+}) {
   const { colors } = useTheme();
   const isDimmed = count === 0 && !isSelected;
   const fillColor = color ?? DEFAULT_PILL_COLOR;
@@ -25,18 +37,19 @@ export function Chip({ label, count, icon, trailingIcon, color, isSelected = fal
       <View style={[styles.chip, surfaceStyle]}>
         {icon && <Icon name={icon} size={18} style={contentStyle} />}
         <Text
-          variant={isSelected ? 'label' : 'detail'}
+          variant="detail"
           color={isDimmed ? 'secondaryText' : 'text'}
           style={[styles.label, contentStyle]}
         >
           {label}
         </Text>
         {count !== undefined && (
-          <Text variant="caption" color="secondaryText" style={contentStyle}>
+          <Text variant="caption" color="secondaryText" style={[styles.count, contentStyle]}>
             {count}
           </Text>
         )}
         {trailingIcon && <Icon name={trailingIcon} size={16} style={contentStyle} />}
+        {children}
       </View>
     </Touchable>
   );
@@ -44,14 +57,20 @@ export function Chip({ label, count, icon, trailingIcon, color, isSelected = fal
 
 /** A chip that is on or off. */
 export function ToggleChip({ isSelected, ...props }) {
+  const { colors } = useTheme();
   return (
-    <Chip
-      role="checkbox"
-      aria-checked={isSelected}
-      isSelected={isSelected}
-      icon={isSelected ? 'check' : undefined}
-      {...props}
-    />
+    <Chip role="checkbox" aria-checked={isSelected} isSelected={isSelected} {...props}>
+      {isSelected && (
+        <View
+          style={[
+            styles.checkMark,
+            { backgroundColor: colors.primary, borderColor: colors.background },
+          ]}
+        >
+          <Icon name="check-bold" size={12} color="onPrimary" />
+        </View>
+      )}
+    </Chip>
   );
 }
 
@@ -80,14 +99,26 @@ const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, paddingVertical: 4, flexShrink: 1, justifyContent: 'center' },
   chip: {
     minHeight: 38,
-    paddingHorizontal: 13,
+    paddingHorizontal: 12,
     borderWidth: 1,
     borderRadius: RADII.field,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: 4,
   },
   label: { flexShrink: 1 },
+  count: { minWidth: 18, textAlign: 'center' },
+  checkMark: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    width: 20,
+    height: 20,
+    borderRadius: 10,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   selectedContent: { color: PILL_TEXT_COLOR },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   scrollerContent: { paddingHorizontal: ROW_GUTTER, paddingTop: 4, gap: 8 },

@@ -57,7 +57,7 @@ function CodeForm({ email }) {
           inputCellLength={CODE_LENGTH}
           keyboardType="number-pad"
           autoComplete="one-time-code"
-          placeholder="••••••"
+          placeholder="––––––"
           placeholderTextColor={colors.secondaryText}
           autoFocus
           selectTextOnFocus
