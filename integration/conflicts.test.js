@@ -249,7 +249,7 @@ test('a device away for 100 days loses the deleted list and keeps its own edits'
   assert.deepEqual(await readNotes(a), ['Written while away']);
 });
 
-test('a device that purged a deleted list gets its items back if another restored it', async (context) => {
+test('a device that purged a deleted list has its items when another restores it', async (context) => {
   const [a, b] = await startSignedInDevices(context, backend);
   const listId = await a.user.createList('Summer');
   await a.user.addRecipeToList(listId, 'negroni');

@@ -57,7 +57,6 @@ async fn find_users_with_tombstones(
     .await
 }
 
-/// Deletes the user's tombstones from before `cutoff`, and the items of each list among them.
 async fn purge_tombstones(pool: &PgPool, user_id: Uuid, cutoff: DateTime<Utc>) -> sqlx::Result<()> {
     let mut transaction = pool.begin().await?;
     // Lock the user first, as a push does, so that the two neither interleave nor deadlock.
@@ -73,12 +72,10 @@ async fn purge_tombstones(pool: &PgPool, user_id: Uuid, cutoff: DateTime<Utc>) -
              WHERE user_id = $1 AND deleted AND changed_at < $2 RETURNING changed_at
          ), purged_recipe_lists AS (
              DELETE FROM recipe_lists
-             WHERE user_id = $1 AND deleted AND changed_at < $2 RETURNING id, changed_at
+             WHERE user_id = $1 AND deleted AND changed_at < $2 RETURNING changed_at
          ), purged_recipe_list_items AS (
              DELETE FROM recipe_list_items
-             WHERE user_id = $1 AND (
-                 (deleted AND changed_at < $2) OR list_id IN (SELECT id FROM purged_recipe_lists)
-             ) RETURNING changed_at
+             WHERE user_id = $1 AND deleted AND changed_at < $2 RETURNING changed_at
          ), purged_journal_entries AS (
              DELETE FROM journal_entries
              WHERE user_id = $1 AND deleted AND changed_at < $2 RETURNING changed_at

@@ -43,14 +43,13 @@ async function loadStores(services) {
   /** Starts sync, photo downloads and the update check without waiting. Returns a stop function. */
   function startBackgroundWork() {
     const { checkForUpdateIfDue } = catalogStore.getState();
-    // Queued before the first sync, because the purge can reset the pull cursor.
-    database.write((connection) => purgeTombstones(connection, getTime())).catch(console.error);
     const stopAutomaticSync = startAutomaticSync();
     const stopPhotoDownloads = startPhotoDownloads();
     const unsubscribeAppState = services.appState.subscribe((isActive) => {
       if (isActive) checkForUpdateIfDue().catch(console.error);
     });
     checkForUpdateIfDue().catch(console.error);
+    database.write((connection) => purgeTombstones(connection, getTime())).catch(console.error);
     return () => {
       stopAutomaticSync();
       stopPhotoDownloads();

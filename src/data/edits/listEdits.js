@@ -42,7 +42,7 @@ export async function moveList(editor, id, toIndex) {
   }
 }
 
-/** The items stay until the tombstone is purged: another device's edit can restore the list. */
+/** The items stay, so the list is complete if a later edit from another device restores it. */
 export async function deleteList(editor, id) {
   const list = await readLiveRow(editor.connection, 'recipeLists', { id });
   if (list) await editor.saveRow('recipeLists', list, { deleted: true });
