@@ -1,10 +1,16 @@
 import { getDecadeRange } from '../years.js';
-import { EXCLUSION_KEYWORDS } from './keywords.js';
+import { CONJUNCTIONS, EXCLUSION_KEYWORDS } from './keywords.js';
 
 // The app shows an approximate year as "c. 1919".
 const CIRCA_PATTERN = /(^|\s)(?:c|ca|circa)\.?\s*(?=[12]\d\d)/g;
 const BETWEEN_PATTERN = /\bbetween\s+(?:the\s+)?(\d{4}s?|\d0s)\s*(?:and|&)\s*(?:the\s+)?(?=\d)/g;
+const CONJUNCTION_SOURCE = `(?:${CONJUNCTIONS.join('|')})`;
 const NEGATION_SOURCE = `\\b(?:${EXCLUSION_KEYWORDS.join('|')})\\s+(?:(?:from|in|the)\\s+)*`;
+// "not 1920s or 1930s" negates both decades.
+const NEGATED_LIST_PATTERN = new RegExp(
+  `${NEGATION_SOURCE}\\d+s?(?:\\s+${CONJUNCTION_SOURCE}\\s+(?:the\\s+)?\\d+s?)+`,
+  'g',
+);
 
 // Tried in order; each takes its matches out of the text.
 const DATE_FORMATS = [
@@ -40,7 +46,10 @@ export function extractDateRanges(text) {
     .replace(/(\d)['’]s/g, '$1s')
     .replace(/['‘’](?=\d0s)/g, '')
     .replace(CIRCA_PATTERN, '$1')
-    .replace(BETWEEN_PATTERN, '$1 to ');
+    .replace(BETWEEN_PATTERN, '$1 to ')
+    .replace(NEGATED_LIST_PATTERN, (list) =>
+      list.replace(new RegExp(CONJUNCTION_SOURCE, 'g'), 'not'),
+    );
   for (const { pattern, toRange } of DATE_FORMATS) {
     remainingText = remainingText.replace(pattern, (match, negation, dateText, ...dates) => {
       const exclusionLabel = negation ? dateText.trim() : null;

@@ -22,7 +22,6 @@ test.each([
   'mezcal no e',
   'mezcal no eg',
   'mezcal w/o egg',
-  'egg-free mezcal',
   'mezcal without any egg',
   'mezcal, no egg, ginger',
   'no egg, with ginger',
@@ -138,18 +137,16 @@ describe('what a word excludes', () => {
     ['a drink', 'no daiquiri', ['Daiquiri']],
     ['a creator', 'not by donn beach', ['Nonino Grog']],
     ['a decade', 'not from the 1930s', ['Nonino Grog']],
+    ['several decades', 'not 1890s or 1930s', ['Daiquiri', 'Nonino Grog']],
     ['what a style would list', 'no plymouth', ['Tuxedo No. 2']],
     ['the word after a stop word', 'not too sweet', ['Espresso Martini']],
   ])('%s: %j', (_, searchText, expected) => {
     expect(listExcludedNames(searchText)).toEqual(expected);
   });
 
-  test.each(['no nut ', 'no nut rum', 'no nuts', 'nut free'])(
-    '%j does not mean nutmeg',
-    (searchText) => {
-      expect(searchNames(wordIndex, searchText)).toEqual([]);
-    },
-  );
+  test.each(['no nut ', 'no nut rum', 'no nuts'])('%j does not mean nutmeg', (searchText) => {
+    expect(searchNames(wordIndex, searchText)).toEqual([]);
+  });
 
   test('"or" makes a list of comma-separated criteria', () => {
     expect(searchNames(wordIndex, 'rum, no gin, lime or cream')).toEqual(['Nonino Grog']);
@@ -162,6 +159,7 @@ describe('what a word excludes', () => {
   test.each([
     ['rum', []],
     ['tuxedo no 2', []],
+    ['tuxedo no 1', []],
     ['no tiki', ['Tiki']],
     ['no nut', ['nutmeg']],
     ['no cream, gin', ['heavy cream', 'gin']],

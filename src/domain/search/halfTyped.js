@@ -3,7 +3,6 @@ import {
   CONNECTIVES,
   DATE_KEYWORDS,
   EXCLUSION_KEYWORDS,
-  EXCLUSION_SUFFIX,
   PAGE_KEYWORDS,
   PLACEHOLDER_NOUNS,
 } from './keywords.js';
@@ -32,7 +31,7 @@ export function relaxHalfTypedParts(query) {
   const spanStart = SPAN_START_PATTERN.exec(words.slice(-2).join(' '));
   if (spanStart) {
     words.splice(-2);
-    dateRanges.push({ text: spanStart[0], from: Number(spanStart[1]), to: Infinity });
+    dateRanges.push({ text: `since ${spanStart[1]}`, from: Number(spanStart[1]), to: Infinity });
   }
   return {
     words: words.filter((word) => !DATE_START_PATTERN.test(word) && !DATE_KEYWORDS.includes(word)),
@@ -47,7 +46,6 @@ function isLastWordHalfTyped({ words, isLastWordComplete }) {
   const isNegated = [...EXCLUSION_KEYWORDS, ...CONJUNCTIONS].includes(words.at(-2));
   return (
     KEYWORDS.some((keyword) => keyword.startsWith(lastWord)) ||
-    (EXCLUSION_SUFFIX.startsWith(lastWord) && lastWord !== EXCLUSION_SUFFIX) ||
     (isNegated && !isLastWordComplete && isAmbiguousPrefix(lastWord))
   );
 }

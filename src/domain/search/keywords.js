@@ -19,9 +19,6 @@ export const EXCLUSION_KEYWORDS = ['no', 'not', 'without'];
 /** Stop words only after a negation: "not too sweet". */
 export const QUANTIFIERS = ['any', 'so', 'too', 'very'];
 
-/** Follows what it excludes: "egg free". */
-export const EXCLUSION_SUFFIX = 'free';
-
 /** These continue an exclusion: "no egg or cream". */
 export const CONJUNCTIONS = ['and', 'nor', 'or'];
 

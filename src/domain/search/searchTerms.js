@@ -4,7 +4,6 @@ import {
   CONJUNCTIONS,
   CONNECTIVES,
   EXCLUSION_KEYWORDS,
-  EXCLUSION_SUFFIX,
   PLACEHOLDER_NOUNS,
   QUANTIFIERS,
   STOP_WORDS,
@@ -30,18 +29,15 @@ export function resolveWords(index, query) {
 
 /** Reads the start of `words` as `{ term, exclusion, remainingWords }`; a stop word has neither. */
 function readPart(index, words, query, previousPart) {
-  const [word, nextWord] = words;
   if (startsNegation(index, words) || continuesExclusion(previousPart, words))
     return readNegation(index, words.slice(1), query);
-  if (nextWord === EXCLUSION_SUFFIX && !isCatalogPhrase(index, word, nextWord)) {
-    const part = readNegation(index, [word], { ...query, isLastWordComplete: true });
-    return { ...part, remainingWords: words.slice(2) };
-  }
   return readWord(index, words, query);
 }
 
 function startsNegation(index, [word, nextWord]) {
   if (!EXCLUSION_KEYWORDS.includes(word) || nextWord === undefined) return false;
+  // In "daiquiri no 3", "no" abbreviates "number".
+  if (word === 'no' && /^\d$/.test(nextWord)) return false;
   return !isCatalogPhrase(index, word, nextWord);
 }
 
