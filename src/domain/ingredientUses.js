@@ -3,20 +3,33 @@ import memoizeOne from 'memoize-one';
 import { groupByKeys, listDistinct, sortByKey } from './collections.js';
 import { formatCount } from './formatCount.js';
 import { toSortKey } from './search/foldText.js';
-import { hasWholeWords } from './search/wordBoundaries.js';
 
 const GARNISH_SEPARATOR = /,| and | or /;
 
+/** "mint sprig" → "mint sprig", "sprig", "mint": every run of words, longest first. */
+function listWordRuns(text) {
+  const words = text.split(' ');
+  const runs = words.flatMap((_, end) =>
+    words.slice(0, end + 1).map((_, start) => words.slice(start, end + 1).join(' ')),
+  );
+  return sortByKey(runs, (run) => run.length, 'desc');
+}
+
 /** Each part of a garnish names one ingredient, the longest that fits: candied ginger, not ginger. */
 const getRecipesByGarnishIngredient = memoizeOne(({ recipes, ingredients }) => {
-  const longestFirst = sortByKey(ingredients, ({ sortKey }) => sortKey.length, 'desc');
+  // An ingredient's name overrides another's alias.
+  const ingredientsByName = new Map([
+    ...ingredients.flatMap((item) => item.aliases.map((alias) => [toSortKey(alias), item])),
+    ...ingredients.map((item) => [item.sortKey, item]),
+  ]);
   const recipesByPart = groupByKeys(
     recipes,
     ({ garnish }) => garnish?.split(GARNISH_SEPARATOR).map(toSortKey) ?? [],
   );
   const recipesByIngredient = new Map();
   for (const [part, partRecipes] of recipesByPart) {
-    const ingredient = longestFirst.find(({ sortKey }) => hasWholeWords(part, sortKey));
+    const name = listWordRuns(part).find((run) => ingredientsByName.has(run));
+    const ingredient = ingredientsByName.get(name);
     recipesByIngredient.set(ingredient, [
       ...(recipesByIngredient.get(ingredient) ?? []),
       ...partRecipes,

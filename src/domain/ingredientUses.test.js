@@ -5,7 +5,7 @@ const index = buildIndex({
   recipes: [
     { name: 'Grog', lines: ['rum', 'ginger'], garnish: 'Lime wedge' },
     { name: 'Daiquiri', lines: ['white-rum'], garnish: 'Lime wheel and candied ginger' },
-    { name: 'Zombie', lines: ['overproof-rum', 'simple-syrup'] },
+    { name: 'Zombie', lines: ['overproof-rum', 'simple-syrup'], garnish: 'Cherry' },
   ],
   ingredients: [
     { name: 'White rum', parentId: 'rum' },
@@ -13,6 +13,7 @@ const index = buildIndex({
     { name: 'Spiced rum', parentId: 'rum' },
     { name: 'Lime' },
     { name: 'Candied ginger' },
+    { name: 'Cocktail cherry', aliases: ['Cherry'] },
     { name: 'Quince' },
   ],
   houseRecipes: [{ ingredientId: 'simple-syrup' }],
@@ -38,6 +39,7 @@ test.each([
   ['rum', 'Used in 1 drink · Styles in 2 drinks'],
   ['spiced-rum', 'Works in 1 drink'],
   ['candied-ginger', 'Garnishes 1 drink'],
+  ['cocktail-cherry', 'Garnishes 1 drink'],
   ['sugar', 'Used in 1 house recipe'],
   ['quince', 'No drink requires it'],
 ])('the summary of %s is "%s"', (id, expected) => {
