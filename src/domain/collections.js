@@ -30,3 +30,8 @@ export function sortByKey(items, getKey, direction = 'asc') {
     })
     .map(({ item }) => item);
 }
+
+/** A copy of the indexed recipes or ingredients in `items`, in name order. */
+export function sortByName(items) {
+  return sortByKey(items, ({ sortKey }) => sortKey);
+}

@@ -1,4 +1,4 @@
-import { groupByKeys, listDistinct, mapById, sortByKey } from './collections.js';
+import { groupByKeys, listDistinct, mapById, sortByName } from './collections.js';
 import { listSatisfiedIngredientIds } from './ingredientStyles.js';
 import { toSortKey } from './search/foldText.js';
 
@@ -37,8 +37,4 @@ export function indexIngredients(release, recipes) {
 function mergeGroups(groupsById, ids) {
   const groups = ids.map((id) => groupsById.get(id)).filter(Boolean);
   return groups.length > 1 ? sortByName(listDistinct(groups.flat())) : (groups[0] ?? []);
-}
-
-function sortByName(items) {
-  return sortByKey(items, ({ sortKey }) => sortKey);
 }

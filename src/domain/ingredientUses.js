@@ -1,6 +1,6 @@
 import memoizeOne from 'memoize-one';
 
-import { groupByKeys, listDistinct, sortByKey } from './collections.js';
+import { groupByKeys, listDistinct, sortByKey, sortByName } from './collections.js';
 import { formatCount } from './formatCount.js';
 import { toSortKey } from './search/foldText.js';
 
@@ -22,27 +22,17 @@ const getRecipesByGarnishIngredient = memoizeOne(({ recipes, ingredients }) => {
     ...ingredients.flatMap((item) => item.aliases.map((alias) => [toSortKey(alias), item])),
     ...ingredients.map((item) => [item.sortKey, item]),
   ]);
-  const recipesByPart = groupByKeys(
+  const findIngredient = (part) =>
+    ingredientsByName.get(listWordRuns(toSortKey(part)).find((run) => ingredientsByName.has(run)));
+  return groupByKeys(
     recipes,
-    ({ garnish }) => garnish?.split(GARNISH_SEPARATOR).map(toSortKey) ?? [],
+    ({ garnish }) => new Set(garnish?.split(GARNISH_SEPARATOR).map(findIngredient)),
   );
-  const recipesByIngredient = new Map();
-  for (const [part, partRecipes] of recipesByPart) {
-    const name = listWordRuns(part).find((run) => ingredientsByName.has(run));
-    const ingredient = ingredientsByName.get(name);
-    recipesByIngredient.set(ingredient, [
-      ...(recipesByIngredient.get(ingredient) ?? []),
-      ...partRecipes,
-    ]);
-  }
-  return recipesByIngredient;
 });
-
-const sortDistinctRecipes = (recipes) => sortByKey(listDistinct(recipes), ({ sortKey }) => sortKey);
 
 /** The recipes whose garnish names `ingredient`, by name. */
 export function listGarnishedRecipes(index, ingredient) {
-  return sortDistinctRecipes(getRecipesByGarnishIngredient(index).get(ingredient) ?? []);
+  return getRecipesByGarnishIngredient(index).get(ingredient) ?? [];
 }
 
 /** The recipes that call for a style of `ingredient` at any depth, and not for `ingredient` itself. */
@@ -52,7 +42,7 @@ export function listStyleRecipes(ingredient) {
     ...listStyleRecipes(style),
   ]);
   const ownRecipes = new Set(ingredient.recipes);
-  return sortDistinctRecipes(recipes.filter((recipe) => !ownRecipes.has(recipe)));
+  return sortByName(listDistinct(recipes).filter((recipe) => !ownRecipes.has(recipe)));
 }
 
 /** "Used in 3 drinks", or "Works in 3 drinks" for a style that no recipe calls for by name. */

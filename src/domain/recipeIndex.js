@@ -1,6 +1,6 @@
 import { compareWithBook } from './bookComparison.js';
 import { groupRecipes } from './browse.js';
-import { groupByKeys, listDistinct, mapById, sortByKey } from './collections.js';
+import { groupByKeys, listDistinct, mapById, sortByKey, sortByName } from './collections.js';
 import { indexIngredients, listLineIngredientIds } from './ingredientIndex.js';
 import { toSortKey } from './search/foldText.js';
 
@@ -52,5 +52,5 @@ function indexRecipes(release, creatorsByName) {
       ...fields,
     };
   });
-  return sortByKey(recipes, ({ sortKey }) => sortKey);
+  return sortByName(recipes);
 }
