@@ -15,7 +15,7 @@ import { useUserStore } from '../../hooks/useStores.js';
 import { CanMakeCard } from './CanMakeCard.js';
 import { MoveButtons } from './MoveButtons.js';
 import { Shortcuts } from './Shortcuts.js';
-import { StarterShelf } from './StarterShelf.js';
+import { StarterIngredients } from './StarterIngredients.js';
 
 export function MyBarScreen() {
   const { openScreen } = usePane();
@@ -66,7 +66,7 @@ export function MyBarScreen() {
         header={
           <>
             <CanMakeCard />
-            <StarterShelf />
+            <StarterIngredients />
             <Shortcuts />
             <Section title="Lists" accessory={listActions} />
           </>

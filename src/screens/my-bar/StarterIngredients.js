@@ -10,7 +10,7 @@ import { useVisitState } from '../../hooks/useVisitState.js';
 const INGREDIENT_COUNT = 20;
 
 /** Offers the most used ingredients until a drink can be made and the user has left the screen. */
-export function StarterShelf() {
+export function StarterIngredients() {
   const index = useCatalogIndex();
   const stockedIds = useStockedIds();
   const setIngredientStocked = useUserStore((state) => state.setIngredientStocked);
