@@ -54,7 +54,7 @@ test('3. Combined filters: four taps list exactly the rum sours', async ({ devic
   await device.pressButton('Apply');
 
   await expect(device.getByText(liveCount)).toBeVisible();
-  const rows = await device.readWholeList('recipe-row');
+  const rows = await device.readWholeList();
   const rumSours = release.recipes.filter(
     ({ baseSpirit, secondarySpirit, type }) =>
       [baseSpirit, secondarySpirit].includes('Rum') && type === 'Sour',

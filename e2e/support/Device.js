@@ -3,6 +3,13 @@ import { expect } from '@playwright/test';
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
 
+/** Runs in the page. The unrendered height between the last cell of `list` and its bottom edge. */
+function measureBottomGap(list) {
+  const getBottom = (element) => element.getBoundingClientRect().bottom;
+  const cells = list.querySelectorAll('[data-testid="recipe-row"], [role="heading"]');
+  return getBottom(list) - Math.max(...Array.from(cells, getBottom));
+}
+
 /** One installed app. Its locators skip screens that another screen or tab covers. */
 export class Device {
   constructor(page) {
@@ -42,23 +49,23 @@ export class Device {
     );
   }
 
-  /** Scrolls to the end of the list and returns the text of every row that it showed. */
-  async readWholeList(testId) {
+  /** Scrolls to the end of the recipe list and returns the text of every row that it showed. */
+  async readWholeList() {
     const rowTexts = new Set();
     do {
-      (await this.readRows(testId)).forEach((text) => rowTexts.add(text));
+      (await this.readRows('recipe-row')).forEach((text) => rowTexts.add(text));
     } while (await this.scrollList(300));
     return [...rowTexts];
   }
 
-  /** Resolves to whether the list moved, once it has had time to render. */
-  scrollList(distance) {
-    return this.getByTestId('list').evaluate(async (list, deltaY) => {
-      const previousOffset = list.scrollTop;
-      list.scrollTop += deltaY;
-      await new Promise((resolve) => setTimeout(() => requestIdleCallback(resolve), 150));
-      return list.scrollTop !== previousOffset;
-    }, distance);
+  /** Scrolls the recipe list down and waits for rows to fill it. Resolves to whether it moved. */
+  async scrollList(distance) {
+    const list = this.getByTestId('list');
+    const previousOffset = await this.getScrollOffset();
+    await list.evaluate((element, deltaY) => (element.scrollTop += deltaY), distance);
+    if ((await this.getScrollOffset()) === previousOffset) return false;
+    await expect.poll(() => list.evaluate(measureBottomGap)).toBeLessThan(1);
+    return true;
   }
 
   getScrollOffset() {
