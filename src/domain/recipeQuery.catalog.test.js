@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import release from '../../assets/catalog/release.json';
 import { listKeystrokes, listNames, queryNames, searchNames } from '../../testing/buildIndex.js';
 import { listBookPages } from './bookPages.js';
@@ -126,6 +127,18 @@ test('a typed exclusion lists the same drinks as the filter without that ingredi
     const expected = queryNames(index, { filters: { withoutIngredientIds: [id] } });
     expect([name, searchNames(index, `no ${name}`)]).toEqual([name, expected]);
   }
+});
+
+test('"or" between any two names lists both drinks', () => {
+  const recipeName = fc.constantFrom(...listNames(index.recipes));
+  fc.assert(
+    fc.property(recipeName, recipeName, (first, second) => {
+      expect(searchNames(index, `${first} or ${second}`)).toEqual(
+        expect.arrayContaining([first, second]),
+      );
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });
 
 test('the Rum and Sour filters list and count the rum sours', () => {

@@ -1,14 +1,15 @@
-import { getDecadeRange } from '../years.js';
+import { getDecadeRange, isYearInRange } from '../years.js';
 import { CONJUNCTIONS, EXCLUSION_KEYWORDS } from './keywords.js';
 
 // The app shows an approximate year as "c. 1919".
 const CIRCA_PATTERN = /(^|\s)(?:c|ca|circa)\.?\s*(?=[12]\d\d)/g;
 const BETWEEN_PATTERN = /\bbetween\s+(?:the\s+)?(\d{4}s?|\d0s)\s*(?:and|&)\s*(?:the\s+)?(?=\d)/g;
-const CONJUNCTION_SOURCE = `(?:${CONJUNCTIONS.join('|')})`;
+const CONJUNCTION_SOURCE = `\\b(?:${CONJUNCTIONS.join('|')})\\b`;
 const NEGATION_SOURCE = `\\b(?:${EXCLUSION_KEYWORDS.join('|')})\\s+(?:(?:from|in|the)\\s+)*`;
+const LISTED_DATE_SOURCE = '(?:(?:before|after|since|the)\\s+)?\\d[\\ds-]*';
 // "not 1920s or 1930s" negates both decades.
 const NEGATED_LIST_PATTERN = new RegExp(
-  `${NEGATION_SOURCE}\\d+s?(?:\\s+${CONJUNCTION_SOURCE}\\s+(?:the\\s+)?\\d+s?)+`,
+  `${NEGATION_SOURCE}${LISTED_DATE_SOURCE}(?:\\s+${CONJUNCTION_SOURCE}\\s+${LISTED_DATE_SOURCE})+`,
   'g',
 );
 
@@ -32,7 +33,7 @@ const DATE_FORMATS = [
   },
   { pattern: /\b(\d{3}0s|[2-9]0s)\b/, toRange: (decade) => parseDate(decade) },
 ].map(({ pattern, toRange }) => ({
-  pattern: new RegExp(`(${NEGATION_SOURCE})?(${pattern.source})`, 'g'),
+  pattern: new RegExp(`(${NEGATION_SOURCE})?(${pattern.source})(?:\\s+or\\b)?`, 'g'),
   toRange,
 }));
 
@@ -51,13 +52,32 @@ export function extractDateRanges(text) {
       list.replace(new RegExp(CONJUNCTION_SOURCE, 'g'), 'not'),
     );
   for (const { pattern, toRange } of DATE_FORMATS) {
-    remainingText = remainingText.replace(pattern, (match, negation, dateText, ...dates) => {
+    remainingText = remainingText.replace(pattern, (_, negation = '', dateText, ...dates) => {
       const exclusionLabel = negation ? dateText.trim() : null;
-      dateRanges.push({ text: match.trim(), exclusionLabel, ...toRange(...dates) });
+      dateRanges.push({ text: (negation + dateText).trim(), exclusionLabel, ...toRange(...dates) });
       return ' ';
     });
   }
   return { dateRanges, remainingText };
+}
+
+/**
+ * Tests a recipe's year against `dateRanges`. Ranges that overlap narrow each other ("after 1900
+ * before 1920"); ranges with no year in common are alternatives ("1920s or 1930s").
+ */
+export function createYearPredicate(dateRanges) {
+  const excludedRanges = dateRanges.filter(({ exclusionLabel }) => exclusionLabel);
+  const includedRanges = dateRanges.filter(({ exclusionLabel }) => !exclusionLabel);
+  const intersection = {
+    from: Math.max(...includedRanges.map(({ from }) => from)),
+    to: Math.min(...includedRanges.map(({ to }) => to)),
+  };
+  const alternatives = intersection.from <= intersection.to ? [intersection] : includedRanges;
+  return ({ year }) => {
+    const hasYear = (range) => isYearInRange(year, range);
+    if (excludedRanges.some(hasYear)) return false;
+    return includedRanges.length === 0 || alternatives.some(hasYear);
+  };
 }
 
 /** The range of "1934" or "1930s". `baseYear` is added to a two-digit date such as "30s". */

@@ -1,7 +1,8 @@
 import memoizeOne from 'memoize-one';
 import { listDistinct } from '../collections.js';
-import { isYearInRange } from '../years.js';
+import { expandAlternatives } from './alternatives.js';
 import { generateCorrections } from './corrections.js';
+import { createYearPredicate } from './dateRanges.js';
 import { relaxHalfTypedParts } from './halfTyped.js';
 import { formatSearchText, parseSearchText } from './parseSearchText.js';
 import { scoreRecipes } from './ranking.js';
@@ -41,12 +42,12 @@ function matchAllowingHalfTyped(index, candidates, query) {
 function matchQuery(index, candidates, query) {
   const { words, dateRanges, page } = query;
   const { terms, exclusions } = resolveWords(index, query);
-  const termScores = terms.length > 0 ? scoreRecipes(index, terms, words) : null;
+  const termScores = terms.length > 0 ? scoreAlternatives(index, terms, words) : null;
 
   const predicates = [
     ...(termScores ? [(recipe) => termScores.has(recipe)] : []),
     ...(page ? [({ bookEntry }) => bookEntry !== null && isOnPage(bookEntry, page)] : []),
-    ...dateRanges.map((range) => (recipe) => matchesDateRange(recipe, range)),
+    ...(dateRanges.length > 0 ? [createYearPredicate(dateRanges)] : []),
     ...exclusions.map((exclusion) => (recipe) => !exclusion.recipes.has(recipe)),
   ];
   const recipes = predicates.reduce((remaining, matches) => remaining.filter(matches), candidates);
@@ -61,8 +62,15 @@ function matchQuery(index, candidates, query) {
   return { recipes, scores, correctedText: null, query, terms, exclusions, exclusionLabels };
 }
 
-function matchesDateRange({ year }, range) {
-  return range.exclusionLabel ? !isYearInRange(year, range) : isYearInRange(year, range);
+/** A recipe that matches several alternatives has the score of the best. */
+function scoreAlternatives(index, terms, words) {
+  const [scores, ...otherScores] = expandAlternatives(terms).map((termList) =>
+    scoreRecipes(index, termList, words),
+  );
+  for (const [recipe, score] of otherScores.flatMap((others) => [...others])) {
+    scores.set(recipe, Math.max(score, scores.get(recipe) ?? 0));
+  }
+  return scores;
 }
 
 function isOnPage({ pageNumber }, page) {

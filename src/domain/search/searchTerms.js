@@ -12,7 +12,7 @@ import { findByWord, getSearchIndex } from './searchIndex.js';
 import { hasWholeWords, hasWordPrefix } from './wordBoundaries.js';
 import { resolveTerm } from './wordMatches.js';
 
-/** Reads the words of a parsed `query` as `terms`, which a recipe must all match, and `exclusions`. */
+/** Reads the words of a parsed `query` as `terms`, which a recipe must match, and `exclusions`. */
 export function resolveWords(index, query) {
   const parts = [];
   let { words } = query;
@@ -31,6 +31,7 @@ export function resolveWords(index, query) {
 function readPart(index, words, query, previousPart) {
   if (startsNegation(index, words) || continuesExclusion(previousPart, words))
     return readNegation(index, words.slice(1), query);
+  if (startsAlternative(previousPart, words)) return readAlternative(index, words.slice(1), query);
   return readWord(index, words, query);
 }
 
@@ -47,9 +48,22 @@ function continuesExclusion(previousPart, [word, nextWord]) {
   return nextWord !== undefined && !CONNECTIVES.includes(nextWord) && !/^\d/.test(nextWord);
 }
 
+/** A final "or" may still become "orange". */
+function startsAlternative(previousPart, [word, nextWord]) {
+  if (!previousPart?.term || previousPart.term.isNegated) return false;
+  return word === 'or' && nextWord !== undefined;
+}
+
 function readWord(index, [word, ...remainingWords], query) {
   if (isStopWord(word, remainingWords[0], query)) return { remainingWords };
   return { term: resolveTerm(index, word, query.words), remainingWords };
+}
+
+function readAlternative(index, alternativeWords, query) {
+  const words = dropLeadingStopWords(alternativeWords, query);
+  if (words.length === 0) return { remainingWords: [] };
+  const part = readPart(index, words, query);
+  return part.term ? { ...part, term: { ...part.term, isAlternative: true } } : part;
 }
 
 function readNegation(index, negatedWords, query) {

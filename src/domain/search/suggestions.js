@@ -15,6 +15,8 @@ const GROUP_BY_FIELD = { spirit: 'spirits', type: 'types', creator: 'creators' }
  */
 export function suggestFilters(index, { searchText = '', filters: partialFilters } = {}) {
   const search = searchRecipes(index, searchText);
+  // A filter for one alternative would hide the others.
+  if (search.terms.some(({ isAlternative }) => isAlternative)) return [];
   const filters = normalizeFilters(index, partialFilters);
   const suggestions = [
     ...suggestValues(search, filters),
@@ -47,6 +49,7 @@ function suggestValues(search, filters) {
 }
 
 function suggestDecades(index, search, filters) {
+  if (search.query.dateRanges.length > 1) return [];
   const terms = search.terms.filter(({ word }) => word.length >= MIN_DECADE_DIGITS);
   return index.decades.flatMap((decade) => {
     const label = formatDecade(decade);
