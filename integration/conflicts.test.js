@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { setTimeout as delay } from 'node:timers/promises';
 
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
+import { readSyncState } from '../src/data/syncStateRepository.js';
 import { startRustBackend } from './support/backends.js';
 import {
   readNotes,
@@ -18,8 +18,16 @@ import { dropResponse, isPull, isRowPush } from './support/proxy.js';
 const backend = await startRustBackend();
 after(() => backend.close());
 
-/** A device knows server time only to within its latency, so ordered edits are a second apart. */
-const waitBetweenEdits = () => delay(1000);
+/**
+ * Waits until the device's next edit gets a later time than every edit made so far. Its estimate
+ * of server time lags by the latency of a response.
+ */
+async function waitForLaterEditTime({ services }) {
+  const serverTime = Date.now();
+  const { serverOffsetMs } = await readSyncState(await services.openDatabase());
+  await waitUntil(() => services.getTime() + serverOffsetMs > serverTime);
+}
+
 const getLikeCount = (device) => device.user.marks.get('negroni').likes;
 
 test('an offline edit reaches a device that pulled after it was made', async (context) => {
@@ -49,7 +57,7 @@ for (const [name, optionsList] of [
   test(`the later of two offline comments wins, with ${name}`, async (context) => {
     const [a, b] = await startSignedInDevices(context, backend, optionsList);
     await a.user.saveComment('negroni', 'From A');
-    await waitBetweenEdits();
+    await waitForLaterEditTime(b);
     await b.user.saveComment('negroni', 'From B');
     await syncDevices(b, a, b);
     assert.deepEqual([a.getComment('negroni'), b.getComment('negroni')], ['From B', 'From B']);
@@ -86,7 +94,7 @@ test('a response that waited while the app was suspended does not backdate edits
   await syncDevices(a);
 
   await b.user.saveComment('negroni', 'From B');
-  await waitBetweenEdits();
+  await waitForLaterEditTime(a);
   await a.user.saveComment('negroni', 'From A');
   await syncDevices(a, b);
 
@@ -131,6 +139,9 @@ test('likes made offline with a fast clock keep their order in the journal', asy
   for (let tapCount = 0; tapCount < 10; tapCount += 1)
     await device.user.addRating('negroni', 'like');
   const expected = await readEntryIds();
+  // Taps within one millisecond get consecutive times, so the last ones can be in the future.
+  const [newestEntry] = await device.user.readJournalEntries();
+  await waitUntil(() => Date.now() >= newestEntry.occurredAt);
 
   await syncDevices(device);
 
@@ -256,7 +267,7 @@ test('a device that purged a deleted list has its items when another restores it
   await syncDevices(a, b);
   await a.user.deleteList(listId);
   await syncDevices(a);
-  await waitBetweenEdits();
+  await waitForLaterEditTime(b);
   await b.user.renameList(listId, 'Patio');
   await syncDevices(b);
 

@@ -144,9 +144,13 @@ async fn revocation_missed_during_a_lost_listen_connection_closes_the_socket(poo
     other_app.process.wait_for_log_entry("LISTEN connection lost").await;
 
     device.sign_out().await;
+    // A revocation preempts an unsent change, so block the session check until the change arrives.
+    let mut table_lock = pool.begin().await.unwrap();
+    sqlx::query("LOCK TABLE sessions").execute(&mut *table_lock).await.unwrap();
     proxy.set_mode(ProxyMode::Forward);
 
     socket.expect_change().await;
+    table_lock.rollback().await.unwrap();
     socket.expect_close(REVOKED_CLOSE_CODE).await;
 }
 
