@@ -7,6 +7,7 @@ import { useReleaseChanges } from '../hooks/useReleaseChanges.js';
 import { createStyles } from '../theme/createStyles.js';
 import { TAB_BAR_HEIGHT } from '../theme/metrics.js';
 import { FONT_FAMILIES } from '../theme/typography.js';
+import { FocusedUserStore } from './FocusedUserStore.js';
 import { TabStack } from './TabStack.js';
 
 const Tab = createBottomTabNavigator();
@@ -54,7 +55,11 @@ export function Tabs() {
               ),
             }}
           >
-            {() => <TabStack homeScreenName={screenName} />}
+            {({ navigation }) => (
+              <FocusedUserStore navigation={navigation}>
+                <TabStack homeScreenName={screenName} />
+              </FocusedUserStore>
+            )}
           </Tab.Screen>
         );
       })}

@@ -24,14 +24,19 @@ test('a tick raises the stock counter', async () => {
   expect(screen.getByText('In stock: 1')).toBeOnTheScreen();
 });
 
-test('a tick re-renders only the rows that it changes', async () => {
+test('a tick re-renders only the row that it changes', async () => {
   const renderRow = jest.spyOn(rowModule, 'Row');
   await openIngredients(WITH_GIN);
   renderRow.mockClear();
   await toggleCheckbox('I have it: Fernet');
-  expect(new Set(renderRow.mock.calls.map(([props]) => props.title))).toEqual(
-    new Set(['Fernet', 'Hanky Panky']),
-  );
+  expect(new Set(renderRow.mock.calls.map(([props]) => props.title))).toEqual(new Set(['Fernet']));
+});
+
+test('a hidden tab shows a tick when it is opened again', async () => {
+  await openIngredients(WITH_GIN);
+  await toggleCheckbox('I have it: Fernet');
+  await openTab('Recipes');
+  expect(screen.getByText('Missing: sweet vermouth')).toBeOnTheScreen();
 });
 
 test('"Show house-made" lists only house-made ingredients', async () => {
