@@ -51,6 +51,27 @@ test('rotating to one pane keeps the selection and the scroll position', async (
   await expect(device.getRecipeRow(name)).toBeInViewport();
 });
 
+test('rotating keeps an open Filters sheet and its draft', async ({ device }) => {
+  await device.pressButton('Filters');
+  await device.toggleCheckbox(/^Rum, /);
+
+  await device.page.setViewportSize(TABLET);
+  await device.pressButton('Apply');
+
+  await expect(device.getByText('Choose a drink')).toBeVisible();
+  await expect(device.getByRole('button', 'Remove filter: Rum')).toBeVisible();
+});
+
+test('a top tab keeps its scroll position', async ({ device }) => {
+  await device.scrollList(3000);
+  const name = await device.getMiddleRowName();
+
+  await device.openTab('Spirits');
+  await device.openTab('All');
+
+  await expect(device.getRecipeRow(name)).toBeInViewport();
+});
+
 test('a Timeline chip scrolls the list to its decade', async ({ device }) => {
   await device.openTab('Timeline');
   await device.pressButton(/^1980s, /);
@@ -65,8 +86,9 @@ test('dragging the year slider narrows the live count', async ({ device }) => {
     targetPosition: { x: 200, y: 24 },
   });
 
-  const fromYear = Number(await device.getByRole('textbox', 'From year').inputValue());
-  expect(fromYear).toBeGreaterThan(1900);
+  const fromYearField = device.getByRole('textbox', 'From year');
+  await expect(fromYearField).toHaveValue(/^19\d\d$/);
+  const fromYear = Number(await fromYearField.inputValue());
   await expect(
     device.getByText(`${countRecipes(({ year }) => year >= fromYear)} recipes`),
   ).toBeVisible();

@@ -93,10 +93,14 @@ export class Device {
     await this.getRecipeRow(name).click();
   }
 
+  async getMiddleRowName() {
+    const rows = await this.readRows('recipe-row');
+    return rows[Math.floor(rows.length / 2)].split('\n')[0];
+  }
+
   /** Presses a recipe row that is already in view, and returns its name. */
   async pressMiddleRow() {
-    const rows = await this.readRows('recipe-row');
-    const [name] = rows[Math.floor(rows.length / 2)].split('\n');
+    const name = await this.getMiddleRowName();
     await this.getRecipeRow(name).click();
     return name;
   }

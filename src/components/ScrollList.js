@@ -41,9 +41,18 @@ function insertSectionTitles(items, getSectionTitle) {
   return { cells, titleIndexes };
 }
 
+/** The first cell that is at least half in view. A rounded offset can expose the one above it. */
+function findTopIndex(list) {
+  const offset = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+  const isMostlyAbove = (layout) => layout !== undefined && layout.y + layout.height / 2 < offset;
+  let index = list.getFirstVisibleIndex();
+  while (isMostlyAbove(list.getLayout(index))) index += 1;
+  return index;
+}
+
 /**
  * The virtualised list of a list screen, with sticky section titles. It returns to the top when the
- * screen's list state changes, and to the same row when a rotation remounts it.
+ * screen's query changes, and to the same row when a rotation or a change of top tab remounts it.
  * `ref` exposes `scrollToSection(title)`.
  */
 export function ScrollList({ items, emptyState, ...props }) {
@@ -76,19 +85,20 @@ const FilledList = memo(function FilledList({
 
   const { routeKey } = usePane();
   const [listState] = useListState();
-  const scrollIndexes = useListStateStore((state) => state.scrollIndexes);
+  const getScrollIndex = useListStateStore((state) => state.getScrollIndex);
+  const setScrollIndex = useListStateStore((state) => state.setScrollIndex);
   const [restoredIndex] = useState(() =>
-    Math.min(scrollIndexes.get(routeKey) ?? 0, cells.length - 1),
+    Math.min(getScrollIndex(routeKey, listState.view) ?? 0, cells.length - 1),
   );
 
-  // A change of `listState` deletes the saved index.
+  // A change of the query deletes the saved index.
   useLayoutEffect(() => {
-    if (!scrollIndexes.has(routeKey))
+    if (getScrollIndex(routeKey, listState.view) === undefined)
       listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [listState, routeKey, scrollIndexes]);
+  }, [listState, routeKey, getScrollIndex]);
 
   function saveScrollIndex() {
-    if (listRef.current) scrollIndexes.set(routeKey, listRef.current.getFirstVisibleIndex());
+    if (listRef.current) setScrollIndex(routeKey, listState.view, findTopIndex(listRef.current));
   }
 
   useImperativeHandle(ref, () => ({

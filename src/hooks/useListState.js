@@ -5,6 +5,6 @@ import { useListStateStore } from './useStores.js';
 export function useListState() {
   const { routeKey, initialListState } = usePane();
   const listState = useListStateStore((state) => state.listStates[routeKey] ?? initialListState);
-  const setListState = useListStateStore((state) => state.setListState);
-  return [listState, (changes) => setListState(routeKey, { ...listState, ...changes })];
+  const updateListState = useListStateStore((state) => state.updateListState);
+  return [listState, (changes) => updateListState(routeKey, listState, changes)];
 }

@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { create } from 'zustand';
 
 // The open sheets and dialogs, topmost last. A portal does not hide what it covers from screen
@@ -17,4 +17,12 @@ export function useOverlay(isOpen = true) {
       useOverlayStore.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id, isOpen]);
   return useOverlayStore(({ ids }) => ids.slice(0, -1).includes(id));
+}
+
+/** `value`, except that a change to it waits until no overlay is open. */
+export function useValueAfterOverlays(value) {
+  const [currentValue, setCurrentValue] = useState(value);
+  const isChangeDue = useOverlayStore(({ ids }) => ids.length === 0 && value !== currentValue);
+  if (isChangeDue) setCurrentValue(value);
+  return currentValue;
 }

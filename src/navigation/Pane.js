@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { EMPTY_FILTERS } from '../domain/filters.js';
 import { PaneContext } from '../hooks/usePane.js';
-import { DETAIL_SCREENS, LIST_SCREENS } from './screens.js';
+import { DETAIL_SCREENS, INITIAL_VIEWS, LIST_SCREENS } from './screens.js';
 
 /**
  * Renders one route of a tab's stack, with the route's params as props. Its navigation is relative
@@ -12,6 +12,7 @@ import { DETAIL_SCREENS, LIST_SCREENS } from './screens.js';
  */
 export const Pane = memo(function Pane({ route, navigation }) {
   const routeKey = route.key;
+  const initialView = INITIAL_VIEWS[route.name];
   const initialFilters = route.params?.initialFilters ?? EMPTY_FILTERS;
   const pane = useMemo(() => {
     function editStack(getRoutes) {
@@ -26,11 +27,11 @@ export const Pane = memo(function Pane({ route, navigation }) {
     }
     return {
       routeKey,
-      initialListState: { searchText: '', filters: initialFilters, sort: null },
+      initialListState: { view: initialView, searchText: '', filters: initialFilters, sort: null },
       openScreen: (name, params) => editStack((routes) => [...routes, { name, params }]),
       goBack: () => editStack((routes) => routes.slice(0, -1)),
     };
-  }, [navigation, routeKey, initialFilters]);
+  }, [navigation, routeKey, initialView, initialFilters]);
 
   const ScreenComponent = LIST_SCREENS[route.name] ?? DETAIL_SCREENS[route.name];
   return (

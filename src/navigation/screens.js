@@ -22,6 +22,9 @@ export const LIST_SCREENS = {
   BuyNext: BuyNextScreen,
 };
 
+/** The top tab that each list screen with top tabs starts on. */
+export const INITIAL_VIEWS = { Recipes: 'all', Book: 'overview', Ingredients: 'all' };
+
 /** Screens that take the right pane on a tablet. */
 export const DETAIL_SCREENS = {
   Recipe: RecipeScreen,

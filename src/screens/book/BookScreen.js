@@ -17,7 +17,7 @@ const VIEWS = {
 };
 
 export function BookScreen() {
-  const [{ view = 'overview' }, updateListState] = useListState();
+  const [{ view }, updateListState] = useListState();
   const { View } = VIEWS[view];
   return (
     <Screen>

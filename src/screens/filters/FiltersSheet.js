@@ -23,10 +23,24 @@ import { YearFilter } from './YearFilter.js';
 
 /** Edits a draft of the filters with live counts. Apply commits it; dismissing discards it. */
 export function FiltersSheet({ listState, scope, onApply, onDismiss }) {
+  const sheetRef = useRef(null);
+
+  function applyFilters(filters) {
+    onApply(filters);
+    sheetRef.current.close();
+  }
+
+  return (
+    <Sheet ref={sheetRef} title="Filters" onDismiss={onDismiss}>
+      <FiltersForm listState={listState} scope={scope} onApply={applyFilters} />
+    </Sheet>
+  );
+}
+
+function FiltersForm({ listState, scope, onApply }) {
   const styles = useStyles();
   const index = useCatalogIndex();
   const userState = useUserState();
-  const sheetRef = useRef(null);
   const [filters, setFilters] = useState(listState.filters);
   const [isSliding, setIsSliding] = useState(false);
   const query = useMemo(
@@ -42,13 +56,8 @@ export function FiltersSheet({ listState, scope, onApply, onDismiss }) {
     isEditable: (group) => isGroupEditable(scope, group),
   };
 
-  function applyDraft() {
-    onApply(filters);
-    sheetRef.current.close();
-  }
-
   return (
-    <Sheet ref={sheetRef} title="Filters" onDismiss={onDismiss}>
+    <>
       <Page scrollEnabled={!isSliding}>
         <ToggleFilters draft={draft} />
         <ValueFilter
@@ -85,9 +94,9 @@ export function FiltersSheet({ listState, scope, onApply, onDismiss }) {
             {facets.toggles.canMakeOnly} you can make
           </Text>
         </View>
-        <Button label="Apply" variant="filled" onPress={applyDraft} />
+        <Button label="Apply" variant="filled" onPress={() => onApply(filters)} />
       </View>
-    </Sheet>
+    </>
   );
 }
 

@@ -25,7 +25,7 @@ const NO_IDS = [];
 const getCategory = ({ category }) => category;
 
 export function IngredientsScreen() {
-  const [{ view = 'all', searchText }, updateListState] = useListState();
+  const [{ view, searchText }, updateListState] = useListState();
   return (
     <Screen>
       <Header hasEndGutter>

@@ -17,7 +17,7 @@ import { SwipeableEntry } from './SwipeableEntry.js';
 
 const PAGE_SIZE = 50;
 
-const VIEWS = {
+const RATING_FILTERS = {
   all: { label: 'All' },
   liked: { label: 'Liked', rating: 'like' },
   disliked: { label: 'Disliked', rating: 'dislike' },
@@ -27,14 +27,15 @@ const VIEWS = {
 export function JournalScreen() {
   const { getTime } = useServices();
   const { openScreen } = usePane();
-  const [{ view = 'all', searchText }, updateListState] = useListState();
+  const [{ ratingFilter = 'all', searchText }, updateListState] = useListState();
   const { entries, hasMore, hasFailed, loadMore, reloadEntries } = useJournalEntries({
     searchText,
-    rating: VIEWS[view].rating,
+    rating: RATING_FILTERS[ratingFilter].rating,
     pageSize: PAGE_SIZE,
   });
   const getDayTitle = useCallback(({ occurredAt }) => formatDay(occurredAt, getTime()), [getTime]);
-  const addEntry = () => openScreen('JournalEntry', { rating: VIEWS[view].rating });
+  const addEntry = () =>
+    openScreen('JournalEntry', { rating: RATING_FILTERS[ratingFilter].rating });
 
   function renderEmptyState() {
     if (hasFailed) {
@@ -48,13 +49,13 @@ export function JournalScreen() {
         </EmptyState>
       );
     }
-    if (view !== 'all' || searchText !== '') {
+    if (ratingFilter !== 'all' || searchText !== '') {
       return (
         <EmptyState icon="magnify" title="No entries match">
           <Button
             label="Show all entries"
             variant="filled"
-            onPress={() => updateListState({ view: 'all', searchText: '' })}
+            onPress={() => updateListState({ ratingFilter: 'all', searchText: '' })}
           />
         </EmptyState>
       );
@@ -87,9 +88,9 @@ export function JournalScreen() {
         />
       </Header>
       <TopTabs
-        tabs={VIEWS}
-        value={view}
-        onChange={(nextView) => updateListState({ view: nextView })}
+        tabs={RATING_FILTERS}
+        value={ratingFilter}
+        onChange={(nextFilter) => updateListState({ ratingFilter: nextFilter })}
       />
       {entries && (
         <ScrollList

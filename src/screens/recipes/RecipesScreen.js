@@ -19,7 +19,7 @@ const VIEWS = {
 };
 
 export function RecipesScreen() {
-  const [{ view = 'all' }, updateListState] = useListState();
+  const [{ view }, updateListState] = useListState();
   const defaultLabel =
     useLayout().listWidth < LONG_LABEL_MIN_WIDTH
       ? 'Drink or ingredient'
