@@ -43,7 +43,13 @@ export async function createTemporaryDatabase() {
     databaseUrl,
     async drop() {
       const maintenanceUrl = replaceDatabaseName(databaseUrl, 'postgres');
-      await queryDatabase(maintenanceUrl, `DROP DATABASE ${escapeIdentifier(name)} WITH (FORCE)`);
+      // WITH (FORCE) fails for an ordinary role while an autovacuum worker is in the database.
+      await queryDatabase(
+        maintenanceUrl,
+        'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+        [name],
+      );
+      await queryDatabase(maintenanceUrl, `DROP DATABASE ${escapeIdentifier(name)}`);
     },
   };
 }

@@ -11,6 +11,8 @@ test('a swipe deletes a journal entry and Undo restores it', async ({ device }) 
   await device.openTab('Journal');
 
   const entry = device.getByTestId('journal-entry');
+  // Hovering waits until the row has stopped moving.
+  await entry.hover();
   const { y } = await entry.boundingBox();
   await device.page.mouse.move(340, y + 30);
   await device.page.mouse.down();

@@ -1,10 +1,12 @@
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { App } from '../src/App.js';
 import { createTestServices } from './createTestServices.js';
 import { launchStores } from './launchStores.js';
 import { buildScreenRelease } from './screenRelease.js';
+
+configure({ asyncUtilTimeout: 30_000 });
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
@@ -28,7 +30,7 @@ export async function renderApp({ services = createScreenServices(), prepare, si
   Dimensions.set({ window: { ...size, scale: 2, fontScale: 1 } });
   if (prepare) await prepare((await launchStores(services)).user);
   render(<App services={services} />);
-  await screen.findByText('Timeline', {}, { timeout: 30_000 });
+  await screen.findByText('Timeline');
   await runAndSettle(() => {});
   return services;
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { failWritesTo, launchStores } from '../../../testing/launchStores.js';
 import {
+  createScreenServices,
   enterSearch,
   enterText,
   listRowTitles,
@@ -79,7 +80,10 @@ test('a long press undoes the last like', async () => {
 });
 
 test('a recipe shows its own journal entries only', async () => {
-  await openDaiquiri({ prepare: (user) => user.addRating('gimlet', 'like') });
+  await openDaiquiri({
+    services: createScreenServices({ getTime: () => new Date(2026, 6, 20, 12).getTime() }),
+    prepare: (user) => user.addRating('gimlet', 'like'),
+  });
   await pressButton('Dislike, 0');
   expect(await screen.findByTestId('journal-entry')).toHaveTextContent(/Today.*Dislike/);
 });
