@@ -1,4 +1,4 @@
-import { getDecadeRange, isYearInRange } from '../years.js';
+import { getDecadeRange } from '../years.js';
 import { CONJUNCTIONS, EXCLUSION_KEYWORDS } from './keywords.js';
 
 // The app shows an approximate year as "c. 1919".
@@ -6,12 +6,14 @@ const CIRCA_PATTERN = /(^|\s)(?:c|ca|circa)\.?\s*(?=[12]\d\d)/g;
 const BETWEEN_PATTERN = /\bbetween\s+(?:the\s+)?(\d{4}s?|\d0s)\s*(?:and|&)\s*(?:the\s+)?(?=\d)/g;
 const CONJUNCTION_SOURCE = `\\b(?:${CONJUNCTIONS.join('|')})\\b`;
 const NEGATION_SOURCE = `\\b(?:${EXCLUSION_KEYWORDS.join('|')})\\s+(?:(?:from|in|the)\\s+)*`;
-const LISTED_DATE_SOURCE = '(?:(?:before|after|since|the)\\s+)?\\d[\\ds-]*';
-// "not 1920s or 1930s" negates both decades.
+const SEPARATOR_SOURCE = `\\s+(?:${CONJUNCTION_SOURCE}(?:\\s+the)?|n?or\\s+(?:before|after|since))\\s+`;
+// "not 1920s or 1930s" negates both dates; "not 1920s and before 1950" only the first.
 const NEGATED_LIST_PATTERN = new RegExp(
-  `${NEGATION_SOURCE}${LISTED_DATE_SOURCE}(?:\\s+${CONJUNCTION_SOURCE}\\s+${LISTED_DATE_SOURCE})+`,
+  `${NEGATION_SOURCE}(?:(?:before|after|since)\\s+)?\\d[\\ds-]*(?:${SEPARATOR_SOURCE}\\d[\\ds-]*)+`,
   'g',
 );
+// "1920s and 1930s" means either decade.
+const DECADE_LIST_PATTERN = /(\d0s)\s+(?:and|&)\s+(?=(?:the\s+)?(?:\d{4}|\d0s))/g;
 
 // Tried in order; each takes its matches out of the text.
 const DATE_FORMATS = [
@@ -33,13 +35,14 @@ const DATE_FORMATS = [
   },
   { pattern: /\b(\d{3}0s|[2-9]0s)\b/, toRange: (decade) => parseDate(decade) },
 ].map(({ pattern, toRange }) => ({
-  pattern: new RegExp(`(${NEGATION_SOURCE})?(${pattern.source})(?:\\s+or\\b)?`, 'g'),
+  pattern: new RegExp(`(${NEGATION_SOURCE})?(${pattern.source})`, 'g'),
   toRange,
 }));
 
 /**
  * Splits lower-case `text` into `dateRanges`, each `{ text, from, to }`, and the `remainingText`.
- * A negated range ("not 1930s") also has an `exclusionLabel`.
+ * A negated range ("not 1930s") also has an `exclusionLabel`. A range beside an "or" is only one
+ * alternative, so it stays in the text as a single word for `parseDateWord`.
  */
 export function extractDateRanges(text) {
   const dateRanges = [];
@@ -50,34 +53,35 @@ export function extractDateRanges(text) {
     .replace(BETWEEN_PATTERN, '$1 to ')
     .replace(NEGATED_LIST_PATTERN, (list) =>
       list.replace(new RegExp(CONJUNCTION_SOURCE, 'g'), 'not'),
-    );
+    )
+    .replace(DECADE_LIST_PATTERN, '$1 or ');
   for (const { pattern, toRange } of DATE_FORMATS) {
-    remainingText = remainingText.replace(pattern, (_, negation = '', dateText, ...dates) => {
+    remainingText = remainingText.replace(pattern, (match, negation, dateText, ...dates) => {
+      const [offset, wholeText] = dates.splice(-2);
+      if (!negation && isBesideOr(wholeText, offset, offset + match.length))
+        return toDateWord(dateText);
       const exclusionLabel = negation ? dateText.trim() : null;
-      dateRanges.push({ text: (negation + dateText).trim(), exclusionLabel, ...toRange(...dates) });
+      dateRanges.push({ text: match.trim(), exclusionLabel, ...toRange(...dates) });
       return ' ';
     });
   }
   return { dateRanges, remainingText };
 }
 
-/**
- * Tests a recipe's year against `dateRanges`. Ranges that overlap narrow each other ("after 1900
- * before 1920"); ranges with no year in common are alternatives ("1920s or 1930s").
- */
-export function createYearPredicate(dateRanges) {
-  const excludedRanges = dateRanges.filter(({ exclusionLabel }) => exclusionLabel);
-  const includedRanges = dateRanges.filter(({ exclusionLabel }) => !exclusionLabel);
-  const intersection = {
-    from: Math.max(...includedRanges.map(({ from }) => from)),
-    to: Math.min(...includedRanges.map(({ to }) => to)),
-  };
-  const alternatives = intersection.from <= intersection.to ? [intersection] : includedRanges;
-  return ({ year }) => {
-    const hasYear = (range) => isYearInRange(year, range);
-    if (excludedRanges.some(hasYear)) return false;
-    return includedRanges.length === 0 || alternatives.some(hasYear);
-  };
+function isBesideOr(text, start, end) {
+  return (
+    /\bor\s+(?:(?:from|in|the)\s+)*$/.test(text.slice(0, start)) || /^\s+or\s/.test(text.slice(end))
+  );
+}
+
+/** "before 1900" → "before1900" and "1920-33" → "1920to33", which folding leaves whole. */
+function toDateWord(dateText) {
+  return dateText.replace(/[-–—]/, 'to').replace(/the|\s/g, '');
+}
+
+/** The range of a word that `extractDateRanges` left in the text; undefined for any other word. */
+export function parseDateWord(word) {
+  return /\d/.test(word) ? extractDateRanges(word.replace('to', '-')).dateRanges[0] : undefined;
 }
 
 /** The range of "1934" or "1930s". `baseYear` is added to a two-digit date such as "30s". */

@@ -1,5 +1,5 @@
 /** These join the words of a spoken request ("the mezcal one with ginger") and need not match. */
-export const STOP_WORDS = 'a an and but by from in n number of the with'.split(' ');
+export const STOP_WORDS = 'a an and but by either from in n number of or the with'.split(' ');
 
 /** Stop words only before "with" or "without", because names have them too. */
 export const PLACEHOLDER_NOUNS = [

@@ -16,7 +16,8 @@ const NEGATION_PATTERN = new RegExp(`\\b(?:${EXCLUSION_KEYWORDS.join('|')})\\s`)
  */
 export function parseSearchText(searchText) {
   const typedText = searchText.trimStart().slice(0, MAX_SEARCH_LENGTH).toLowerCase();
-  const text = replaceListCommas(typedText.replace(/\bw\/o\b/g, 'without'));
+  const spelledText = typedText.replace(/\bw\/o\b/g, 'without').replace(/\band\/or\b/g, 'or');
+  const text = replaceAlternativeCommas(replaceExclusionCommas(spelledText));
   const pageMatch = PAGE_PATTERN.exec(text);
   const { dateRanges, remainingText } = extractDateRanges(text.replace(PAGE_PATTERN, ' '));
   return {
@@ -37,7 +38,7 @@ export function formatSearchText({ words, dateRanges, page }) {
  * "no egg, cream" → "no egg and cream". When a comma also precedes the negation, commas separate
  * criteria ("mezcal, no egg, ginger"), unless an "or" shows a list ("gin, no egg, milk or cream").
  */
-function replaceListCommas(text) {
+function replaceExclusionCommas(text) {
   const negationStart = text.search(NEGATION_PATTERN);
   if (negationStart === -1) return text;
   const head = text.slice(0, negationStart);
@@ -45,4 +46,11 @@ function replaceListCommas(text) {
   const listLength = head.includes(',') ? tail.lastIndexOf(' or ') + 1 : tail.length;
   const list = tail.slice(0, listLength).replace(/,\s*(?!(?:and|n?or)\b)(?=\S)/g, ' and ');
   return head + list + tail.slice(listLength);
+}
+
+/** "gin, vodka or rum" → "gin or vodka or rum". */
+function replaceAlternativeCommas(text) {
+  return text.replace(/^(.*?),?(?=\sor\s)/, (match, list) =>
+    NEGATION_PATTERN.test(list) ? match : list.replaceAll(',', ' or '),
+  );
 }

@@ -1,8 +1,8 @@
 import memoizeOne from 'memoize-one';
 import { listDistinct } from '../collections.js';
+import { isYearInRange } from '../years.js';
 import { expandAlternatives } from './alternatives.js';
 import { generateCorrections } from './corrections.js';
-import { createYearPredicate } from './dateRanges.js';
 import { relaxHalfTypedParts } from './halfTyped.js';
 import { formatSearchText, parseSearchText } from './parseSearchText.js';
 import { scoreRecipes } from './ranking.js';
@@ -47,7 +47,7 @@ function matchQuery(index, candidates, query) {
   const predicates = [
     ...(termScores ? [(recipe) => termScores.has(recipe)] : []),
     ...(page ? [({ bookEntry }) => bookEntry !== null && isOnPage(bookEntry, page)] : []),
-    ...(dateRanges.length > 0 ? [createYearPredicate(dateRanges)] : []),
+    ...dateRanges.map((range) => (recipe) => matchesDateRange(recipe, range)),
     ...exclusions.map((exclusion) => (recipe) => !exclusion.recipes.has(recipe)),
   ];
   const recipes = predicates.reduce((remaining, matches) => remaining.filter(matches), candidates);
@@ -62,15 +62,19 @@ function matchQuery(index, candidates, query) {
   return { recipes, scores, correctedText: null, query, terms, exclusions, exclusionLabels };
 }
 
-/** A recipe that matches several alternatives has the score of the best. */
+/** A recipe that matches several alternatives has the sum of their scores. */
 function scoreAlternatives(index, terms, words) {
   const [scores, ...otherScores] = expandAlternatives(terms).map((termList) =>
     scoreRecipes(index, termList, words),
   );
   for (const [recipe, score] of otherScores.flatMap((others) => [...others])) {
-    scores.set(recipe, Math.max(score, scores.get(recipe) ?? 0));
+    scores.set(recipe, score + (scores.get(recipe) ?? 0));
   }
   return scores;
+}
+
+function matchesDateRange({ year }, range) {
+  return range.exclusionLabel ? !isYearInRange(year, range) : isYearInRange(year, range);
 }
 
 function isOnPage({ pageNumber }, page) {

@@ -49,7 +49,6 @@ function suggestValues(search, filters) {
 }
 
 function suggestDecades(index, search, filters) {
-  if (search.query.dateRanges.length > 1) return [];
   const terms = search.terms.filter(({ word }) => word.length >= MIN_DECADE_DIGITS);
   return index.decades.flatMap((decade) => {
     const label = formatDecade(decade);

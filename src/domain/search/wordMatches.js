@@ -1,3 +1,5 @@
+import { isYearInRange } from '../years.js';
+import { parseDateWord } from './dateRanges.js';
 import { findByPrefix, findByWord, getCompoundVocabulary, getSearchIndex } from './searchIndex.js';
 import { listSingulars } from './synonyms.js';
 import { hasWordPrefix } from './wordBoundaries.js';
@@ -10,6 +12,9 @@ const INGREDIENT_FIELDS = new Set(['ingredient', 'style']);
  * that the word matches to whether it matches a whole word.
  */
 export function resolveTerm(index, typedWord, words) {
+  const dateRange = parseDateWord(typedWord);
+  if (dateRange) return { word: typedWord, matches: matchYears(index, dateRange) };
+
   const { word, items } = lookUpWord(index, typedWord);
   const isAllowed = createMatchRule(index, word, words[words.indexOf(typedWord) - 1]);
   const matches = new Map();
@@ -27,6 +32,13 @@ export function resolveTerm(index, typedWord, words) {
   // Part of a style's name counts only when the word matches nothing else: "plymouth" lists the
   // gin drinks, but "vanilla" does not list every drink whose vodka could be vanilla vodka.
   return { word, matches: matches.size > 0 ? matches : partialStyleMatches };
+}
+
+function matchYears(index, dateRange) {
+  const years = getSearchIndex(index).attributes.filter(
+    ({ field, value }) => field === 'year' && isYearInRange(value, dateRange),
+  );
+  return new Map(years.map((attribute) => [attribute, true]));
 }
 
 /** A word that is a base spirit or a creator's surname matches less than other words do. */
