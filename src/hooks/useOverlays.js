@@ -21,8 +21,8 @@ export function useOverlay(isOpen = true) {
 
 /** `value`, except that a change to it waits until no overlay is open. */
 export function useValueAfterOverlays(value) {
-  const [currentValue, setCurrentValue] = useState(value);
-  const isChangeDue = useOverlayStore(({ ids }) => ids.length === 0 && value !== currentValue);
-  if (isChangeDue) setCurrentValue(value);
-  return currentValue;
+  const [deferredValue, setDeferredValue] = useState(value);
+  const isChangeDue = useOverlayStore(({ ids }) => ids.length === 0 && value !== deferredValue);
+  if (isChangeDue) setDeferredValue(value);
+  return deferredValue;
 }

@@ -2,12 +2,16 @@ import { use, useMemo } from 'react';
 
 import { AppContext } from '../hooks/useStores.js';
 
-/** A view of `store` that notifies only while `navigation` is focused, and when it gains focus. */
+/** A view of `store` whose notifications wait until `navigation` is focused. */
 function limitToFocus(store, navigation) {
   return {
     ...store,
     subscribe(listener) {
-      const unsubscribeStore = store.subscribe(() => navigation.isFocused() && listener());
+      const unsubscribeStore = store.subscribe((state, previousState) => {
+        // Journal entries are read asynchronously, so a read that starts at focus would show late.
+        const hasJournalChanged = state.journalVersion !== previousState.journalVersion;
+        if (navigation.isFocused() || hasJournalChanged) listener();
+      });
       const unsubscribeFocus = navigation.addListener('focus', listener);
       return () => {
         unsubscribeStore();

@@ -1,9 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createContext, use } from 'react';
 import { View } from 'react-native';
 
 import { useLayout } from '../hooks/useLayout.js';
-import { useValueAfterOverlays } from '../hooks/useOverlays.js';
 import { SelectionContext } from '../hooks/usePane.js';
 import { createStyles } from '../theme/createStyles.js';
 import { EmptyPane } from './EmptyPane.js';
@@ -12,7 +10,6 @@ import { DETAIL_SCREENS, LIST_SCREENS } from './screens.js';
 
 const Stack = createNativeStackNavigator();
 const SCREEN_NAMES = Object.keys({ ...LIST_SCREENS, ...DETAIL_SCREENS });
-const TwoPaneContext = createContext(false);
 
 const isListRoute = (route) => route.name in LIST_SCREENS;
 
@@ -21,33 +18,29 @@ const isListRoute = (route) => route.name in LIST_SCREENS;
  * two panes, the list routes are drawn in the left pane instead of in the stack.
  */
 export function TabStack({ homeScreenName }) {
-  // Moving a list to another pane remounts it, which would discard its open sheet or dialog.
-  const isTwoPane = useValueAfterOverlays(useLayout().isTwoPane);
+  const { isTwoPane } = useLayout();
   return (
-    <TwoPaneContext value={isTwoPane}>
-      <Stack.Navigator
-        initialRouteName={homeScreenName}
-        layout={(props) => <PaneLayout {...props} />}
-        screenOptions={{ headerShown: false, animation: isTwoPane ? 'none' : 'default' }}
-      >
-        {SCREEN_NAMES.map((name) => (
-          <Stack.Screen key={name} name={name} component={StackedPane} />
-        ))}
-      </Stack.Navigator>
-    </TwoPaneContext>
+    <Stack.Navigator
+      initialRouteName={homeScreenName}
+      layout={(props) => <PaneLayout {...props} />}
+      screenOptions={{ headerShown: false, animation: isTwoPane ? 'none' : 'default' }}
+    >
+      {SCREEN_NAMES.map((name) => (
+        <Stack.Screen key={name} name={name} component={StackedPane} />
+      ))}
+    </Stack.Navigator>
   );
 }
 
 function StackedPane({ route, navigation }) {
-  const isTwoPane = use(TwoPaneContext);
+  const { isTwoPane } = useLayout();
   if (isTwoPane && isListRoute(route)) return <EmptyPane listScreenName={route.name} />;
   return <Pane route={route} navigation={navigation} />;
 }
 
 function PaneLayout({ state, navigation, children }) {
   const styles = useStyles();
-  const isTwoPane = use(TwoPaneContext);
-  const { listWidth } = useLayout();
+  const { isTwoPane, listWidth, detailWidth } = useLayout();
   const listRoutes = isTwoPane ? state.routes.filter(isListRoute) : [];
   const visibleList = listRoutes.at(-1);
   const selectedRoute = state.routes[state.routes.indexOf(visibleList) + 1];
@@ -65,13 +58,15 @@ function PaneLayout({ state, navigation, children }) {
           </View>
         ))}
       </SelectionContext>
-      <View style={[styles.panes, isTwoPane && { marginLeft: listWidth }]}>{children}</View>
+      <View style={[styles.panes, isTwoPane && { marginLeft: listWidth, width: detailWidth }]}>
+        {children}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  panes: { flex: 1 },
+  panes: { flex: 1, overflow: 'hidden' },
   listPane: {
     position: 'absolute',
     top: 0,

@@ -10,11 +10,11 @@ export function createListStateStore() {
   return createStore((set) => ({
     listStates: {},
 
-    /** Resets the screen's scroll indexes, unless `changes` only selects another view. */
+    /** A new query resets every scroll index; selecting the current view again resets its own. */
     updateListState(routeKey, listState, changes) {
-      const { view = listState.view, ...queryChanges } = changes;
-      const isViewSwitch = view !== listState.view && Object.keys(queryChanges).length === 0;
-      if (!isViewSwitch) scrollIndexes.delete(routeKey);
+      const { view, ...queryChanges } = changes;
+      if (Object.keys(queryChanges).length > 0) scrollIndexes.delete(routeKey);
+      else if (view === listState.view) delete scrollIndexes.get(routeKey)?.[view];
       set(({ listStates }) => ({
         listStates: { ...listStates, [routeKey]: { ...listState, ...changes } },
       }));

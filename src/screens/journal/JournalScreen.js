@@ -17,6 +17,7 @@ import { SwipeableEntry } from './SwipeableEntry.js';
 
 const PAGE_SIZE = 50;
 
+// These top tabs filter one mounted list, so they are part of its query and not separate views.
 const RATING_FILTERS = {
   all: { label: 'All' },
   liked: { label: 'Liked', rating: 'like' },
