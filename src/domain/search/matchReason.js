@@ -1,6 +1,5 @@
 import { listDistinct, sortByKey } from '../collections.js';
 import { formatIngredientInSentence } from '../ingredientNames.js';
-import { expandAlternatives } from './alternatives.js';
 import { scoreMatch } from './ranking.js';
 import { searchRecipes } from './searchRecipes.js';
 
@@ -11,12 +10,10 @@ const FIELDS_SHOWN_IN_ROW = new Set(['name', 'creator', 'spirit', 'year', 'centu
  * shows name, spirits, creator and year, already explains the match.
  */
 export function describeMatch(index, recipe, searchText = '') {
-  const { scores, terms: typedTerms, query } = searchRecipes(index, searchText);
+  const { scores, alternatives, query } = searchRecipes(index, searchText);
   if (!scores?.has(recipe)) return null;
 
-  const terms = expandAlternatives(typedTerms).find((termList) =>
-    termList.every((term) => listMatchedAttributes(recipe, term).length > 0),
-  );
+  const terms = alternatives.find((alternative) => alternative.scores.has(recipe))?.terms ?? [];
   const attributes = listDistinct(terms.flatMap((term) => findHiddenMatch(recipe, term, terms)));
   const listValues = (field) =>
     attributes.filter((attribute) => attribute.field === field).map(({ value }) => value);
@@ -37,13 +34,9 @@ export function describeMatch(index, recipe, searchText = '') {
   return reasons.filter(Boolean).join(' · ') || null;
 }
 
-function listMatchedAttributes(recipe, { matches }) {
-  return [...matches.keys()].filter(({ recipes }) => recipes.includes(recipe));
-}
-
 /** The best attribute of `recipe` that `term` matches, in an array; empty if the row shows one. */
 function findHiddenMatch(recipe, term, terms) {
-  const attributes = listMatchedAttributes(recipe, term);
+  const attributes = [...term.matches.keys()].filter(({ recipes }) => recipes.includes(recipe));
   if (attributes.some(({ field }) => FIELDS_SHOWN_IN_ROW.has(field))) return [];
   // Summing over all terms picks ginger syrup, not simple syrup, for the "syrup" of "ginger syrup".
   const sumScores = (attribute) =>

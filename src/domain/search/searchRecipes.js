@@ -19,7 +19,7 @@ export const searchRecipes = memoizeOne((index, searchText) =>
  *
  * @returns `recipes` in the order of `candidates`; `scores`, a Map of those recipes to their
  *   relevance, or null when the query restricts nothing; `correctedText`; `exclusionLabels`; and
- *   the `query`, `terms` and `exclusions` that gave the result.
+ *   the `query`, `terms`, `alternatives` and `exclusions` that gave the result.
  */
 export function runSearch(index, candidates, query) {
   const typedResult = matchAllowingHalfTyped(index, candidates, query);
@@ -42,7 +42,8 @@ function matchAllowingHalfTyped(index, candidates, query) {
 function matchQuery(index, candidates, query) {
   const { words, dateRanges, page } = query;
   const { terms, exclusions } = resolveWords(index, query);
-  const termScores = terms.length > 0 ? scoreAlternatives(index, terms, words) : null;
+  const alternatives = scoreAlternatives(index, terms, words);
+  const termScores = alternatives.length > 0 ? sumScores(alternatives) : null;
 
   const predicates = [
     ...(termScores ? [(recipe) => termScores.has(recipe)] : []),
@@ -59,18 +60,34 @@ function matchQuery(index, candidates, query) {
     ...exclusions.flatMap(({ labels }) => labels),
     ...dateRanges.flatMap(({ exclusionLabel }) => exclusionLabel ?? []),
   ]);
-  return { recipes, scores, correctedText: null, query, terms, exclusions, exclusionLabels };
+  return {
+    recipes,
+    scores,
+    correctedText: null,
+    query,
+    terms,
+    alternatives,
+    exclusions,
+    exclusionLabels,
+  };
 }
 
-/** A recipe that matches several alternatives has the sum of their scores. */
+/** One `{ terms, scores }` per term list that `terms` stand for; without "or", that is one. */
 function scoreAlternatives(index, terms, words) {
-  const [scores, ...otherScores] = expandAlternatives(terms).map((termList) =>
-    scoreRecipes(index, termList, words),
-  );
-  for (const [recipe, score] of otherScores.flatMap((others) => [...others])) {
-    scores.set(recipe, score + (scores.get(recipe) ?? 0));
+  if (terms.length === 0) return [];
+  return expandAlternatives(terms).map((termList) => ({
+    terms: termList,
+    scores: scoreRecipes(index, termList, words),
+  }));
+}
+
+function sumScores(alternatives) {
+  if (alternatives.length === 1) return alternatives[0].scores;
+  const totals = new Map();
+  for (const { scores } of alternatives) {
+    scores.forEach((score, recipe) => totals.set(recipe, score + (totals.get(recipe) ?? 0)));
   }
-  return scores;
+  return totals;
 }
 
 function matchesDateRange({ year }, range) {

@@ -16,7 +16,7 @@ const GROUP_BY_FIELD = { spirit: 'spirits', type: 'types', creator: 'creators' }
 export function suggestFilters(index, { searchText = '', filters: partialFilters } = {}) {
   const search = searchRecipes(index, searchText);
   // A filter for one alternative would hide the others.
-  if (search.terms.some(({ isAlternative }) => isAlternative)) return [];
+  if (search.alternatives.length > 1) return [];
   const filters = normalizeFilters(index, partialFilters);
   const suggestions = [
     ...suggestValues(search, filters),
